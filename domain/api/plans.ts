@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { Kobo } from './fields';
+
+export const PLAN_SERVICES = ['data', 'cable', 'exam', 'esim'] as const;
+export type PlanService = (typeof PLAN_SERVICES)[number];
+
+export const Plan = z.object({
+  code: z.string(),
+  service: z.enum(PLAN_SERVICES),
+  /** The network, cable provider, exam body or two-letter country code. */
+  network_or_country: z.string(),
+  name: z.string(),
+  price_kobo: Kobo,
+  validity_days: z.int().nullable(),
+  /** The main allowance, without night or app bonuses. */
+  data_mb: z.int().nullable(),
+  night_mb: z.int().nullable(),
+  family: z.enum(['sme', 'corporate', 'gifting', 'awoof']).nullable(),
+  restriction: z.enum(['night', 'weekend', 'apps', 'router']).nullable(),
+  /** The apps that an `apps` plan is for, where its name lists them. */
+  apps: z.string().nullable(),
+});
+export type Plan = z.infer<typeof Plan>;
+
+export const PlanQuery = z.object({
+  service: z.enum(PLAN_SERVICES, `Choose a service: ${PLAN_SERVICES.join(', ')}`),
+  network: z.string().max(40).optional(),
+});
+
+/** Our own recent orders of this network and family are going badly. */
+export const PlanTrouble = z.object({
+  network: z.string(),
+  family: Plan.shape.family,
+  trouble: z.enum(['failing', 'slow']),
+});
+export type PlanTrouble = z.infer<typeof PlanTrouble>;

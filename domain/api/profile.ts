@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import { Id, Instant, Kobo } from './fields';
+
+export const Profile = z.object({
+  id: Id,
+  email: z.string(),
+  email_confirmed: z.boolean(),
+  phone: z.string(),
+  full_name: z.string(),
+  tier: z.literal([1, 2, 3]),
+  is_agent: z.boolean(),
+  has_pin: z.boolean(),
+  pin_locked_until: Instant.nullable(),
+  biometric_enabled: z.boolean(),
+  /** Someone gave the right password on a new device, and no emailed code has been entered since. */
+  biometric_suspended: z.boolean(),
+  /** Until then, a recent password or PIN reset lowers the limits. */
+  restricted_until: Instant.nullable(),
+  frozen: z.boolean(),
+  daily_limit_kobo: Kobo,
+  left_today_kobo: Kobo,
+});
+export type Profile = z.infer<typeof Profile>;

@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+/** The provider's own account of what it did, for the audit. */
+export const ProviderBooks = z.object({
+  /** Orders and payouts that stand delivered. */
+  deliveries: z.array(z.object({ reference: z.string(), amount_kobo: z.int() })),
+  /** The sum of all transfers into funding accounts. */
+  received_kobo: z.int(),
+});
+export type ProviderBooks = z.infer<typeof ProviderBooks>;
