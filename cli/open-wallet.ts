@@ -1,0 +1,76 @@
+import { join } from 'node:path';
+import pino, { type DestinationStream } from 'pino';
+import { Memory } from '@/demo/memory';
+import { createStandIn } from '@/demo/stand-in';
+import { Clock } from '@/server/clock';
+import type { Settings } from '@/server/config';
+import type { Context } from '@/server/context';
+import { openDatabase } from '@/server/db/database';
+import { IN_MEMORY } from '@/server/db/embedded';
+import { Jobs } from '@/server/jobs';
+import { connectProviders } from '@/server/providers/http-adapter';
+import { smtpMailer } from '@/server/providers/mailer';
+import { noticesApplied } from '@/server/providers/notices';
+import { Secrets } from '@/server/secrets';
+import { standInSecrets } from './stand-in-secrets';
+
+export function createLog(
+  settings: Pick<Settings, 'LOG_LEVEL'>,
+  destination?: DestinationStream,
+): pino.Logger {
+  // A database error's other fields quote the row that failed.
+  const err = (error: Error & { code?: string }) => ({
+    message: error.message,
+    code: error.code,
+    stack: error.stack,
+  });
+  return pino({ level: settings.LOG_LEVEL, serializers: { err } }, destination);
+}
+
+export const standInMemory = (dataDir: string): Memory =>
+  new Memory(dataDir === IN_MEMORY ? undefined : join(dataDir, 'stand-in.jsonl'));
+
+/** Opens the database and connects the outside world: the real one in live mode, else the stand-in at `origin`. */
+export async function openWallet(settings: Settings, log: pino.Logger, origin: () => string) {
+  const database = await openDatabase(settings, log);
+  const clock = new Clock();
+
+  const outside = (() => {
+    if (settings.WALLET_MODE === 'live') {
+      const mailer = smtpMailer(settings.SMTP_URL, settings.MAIL_FROM);
+      return { keys: settings, url: () => settings.PROVIDER_URL, mailer, standIn: undefined };
+    }
+    const keys = standInSecrets(settings.DATA_DIR);
+    const standIn = createStandIn({
+      memory: standInMemory(settings.DATA_DIR),
+      clock,
+      providerKey: keys.PROVIDER_KEY,
+      noticeSecret: keys.PROVIDER_NOTICE_SECRET,
+      origin,
+      wallet: { noticeUrl: () => `${origin()}/provider/notices`, noticesApplied: () => noticesApplied(ctx) },
+    });
+    return { keys, url: () => `${origin()}/sandbox/provider`, mailer: standIn.mailer, standIn };
+  })();
+
+  const adapter = connectProviders({
+    url: outside.url,
+    key: outside.keys.PROVIDER_KEY,
+    timeoutMs: settings.PROVIDER_TIMEOUT_MS,
+  });
+  const ctx: Context = {
+    settings,
+    db: database.db,
+    clock,
+    log,
+    secrets: new Secrets(outside.keys.SERVER_SECRET),
+    providers: adapter.providers,
+    mailer: outside.mailer,
+    jobs: new Jobs(clock, log),
+  };
+  const close = async () => {
+    await ctx.jobs.stop();
+    await adapter.close();
+    await database.close();
+  };
+  return { ctx, standIn: outside.standIn, noticeSecret: outside.keys.PROVIDER_NOTICE_SECRET, close };
+}

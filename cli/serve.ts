@@ -1,0 +1,81 @@
+import type { AddressInfo } from 'node:net';
+import type { DestinationStream } from 'pino';
+import type { WalletHandle } from '@/demo/wallet-controls';
+import { setAgentRole } from '@/server/accounts/roles';
+import type { Settings } from '@/server/config';
+import type { Context } from '@/server/context';
+import { createHttpApp, serveWebApp, type App } from '@/server/http/app';
+import { auditLedger } from '@/server/ledger/audit';
+import { sweepNotices } from '@/server/providers/notices';
+import { addWalletApi } from '@/server/wallet-api';
+import { createLog, openWallet } from './open-wallet';
+
+export interface RunningServer {
+  url: string;
+  app: App;
+  ctx: Context;
+  noticeSecret: string;
+  close(): Promise<void>;
+}
+
+/** The address at which this machine reaches a listening app. */
+export function originOf(app: App): string {
+  const { address, port, family } = app.server.address() as AddressInfo;
+  const host =
+    address === '0.0.0.0' || address === '::' ? '127.0.0.1' : family === 'IPv6' ? `[${address}]` : address;
+  return `http://${host}:${port}`;
+}
+
+function handleOf(ctx: Context): WalletHandle {
+  return {
+    runDueWork: () => ctx.jobs.runDue(),
+    grantAgent: (email) => setAgentRole(ctx, email, true),
+    audit: async (books) => {
+      await sweepNotices(ctx);
+      return auditLedger(ctx, books());
+    },
+  };
+}
+
+/** Serves the API, the web build if given, and in stand-in mode the stand-in, on one port. */
+export async function serve(
+  settings: Settings,
+  options: { webRoot?: string; logTo?: DestinationStream; prepare?(app: App): Promise<unknown> } = {},
+): Promise<RunningServer> {
+  const log = createLog(settings, options.logTo);
+  const app = await createHttpApp(settings, log);
+  let url = '';
+  const wallet = await openWallet(settings, log, () => url);
+  const { ctx } = wallet;
+
+  // The stand-in is reached through this same port, so requests wait here until its first answers are in.
+  let markReady = () => {};
+  let starting: Promise<void> | undefined = new Promise((resolve) => (markReady = resolve));
+  app.addHook('onRequest', (request, _reply, done) => {
+    if (starting && !request.url.startsWith('/sandbox/provider/')) void starting.then(() => done());
+    else done();
+  });
+
+  const close = async () => {
+    // Background work goes first, while the stand-in can still answer it.
+    await ctx.jobs.stop();
+    await app.close();
+    await wallet.close();
+  };
+  try {
+    await options.prepare?.(app);
+    await addWalletApi(app, ctx, wallet.noticeSecret);
+    await wallet.standIn?.mount(app, handleOf(ctx));
+    if (options.webRoot) await serveWebApp(app, options.webRoot);
+    await app.listen({ port: settings.PORT, host: settings.HOST });
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  url = originOf(app);
+  if (wallet.standIn) await ctx.jobs.runDue();
+  starting = undefined;
+  markReady();
+  ctx.jobs.start();
+  return { url, app, ctx, noticeSecret: wallet.noticeSecret, close };
+}

@@ -1,0 +1,49 @@
+import { appendFileSync, existsSync, mkdirSync, readFileSync, truncateSync } from 'node:fs';
+import { dirname } from 'node:path';
+
+export interface Shelf<Value> {
+  get(key: string): Value | undefined;
+  set(key: string, value: Value): Value;
+  values(): Value[];
+  readonly size: number;
+}
+
+/** What the stand-in remembers: named maps, with each change appended to a file that is replayed on start. */
+export class Memory {
+  private readonly maps = new Map<string, Map<string, unknown>>();
+
+  constructor(private readonly file?: string) {
+    if (!file) return;
+    mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+    if (!existsSync(file)) return;
+    const bytes = readFileSync(file);
+    // A kill may have cut the last line short.
+    const whole = bytes.subarray(0, bytes.lastIndexOf('\n') + 1);
+    if (whole.length < bytes.length) truncateSync(file, whole.length);
+    for (const line of whole.toString().split('\n').filter(Boolean)) {
+      const [name, key, value] = JSON.parse(line) as [string, string, unknown];
+      this.map(name).set(key, value);
+    }
+  }
+
+  shelf<Value>(name: string): Shelf<Value> {
+    const map = this.map(name) as Map<string, Value>;
+    return {
+      get: (key) => map.get(key),
+      set: (key, value) => {
+        if (this.file) appendFileSync(this.file, `${JSON.stringify([name, key, value])}\n`, { mode: 0o600 });
+        map.set(key, value);
+        return value;
+      },
+      values: () => [...map.values()],
+      get size() {
+        return map.size;
+      },
+    };
+  }
+
+  private map(name: string): Map<string, unknown> {
+    if (!this.maps.has(name)) this.maps.set(name, new Map());
+    return this.maps.get(name) as Map<string, unknown>;
+  }
+}

@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import type { CodeSent, SignUpRequest, Tokens } from '@/domain/api/auth';
+import type { Context } from '../context';
+import { brokenUniqueness } from '../db/database';
+import { askBankForAccount, requestStaticAccount } from '../funding/issuing';
+import { countAttempt } from '../http/attempts';
+import { Refusal } from '../http/refusal';
+import { openWallet } from '../ledger/wallets';
+import { redeemCode, resendCode, sendCode } from './codes';
+import { deviceOf, startSession, type Device } from './sessions';
+
+/** Waits in the challenge, so an unconfirmed sign-up reserves neither email nor phone. */
+interface Applicant {
+  email: string;
+  full_name: string;
+  password_hash: string;
+  device: Device;
+}
+
+const CORRECTIONS = { what: 'changes of number', most: 5, perSeconds: 3600 };
+
+function taken(field: 'email' | 'phone'): Refusal {
+  const what = field === 'email' ? 'email' : 'phone number';
+  return new Refusal('already_registered', `That ${what} already has a wallet. Sign in instead.`, { field });
+}
+
+export async function refuseIfTaken(ctx: Context, field: 'email' | 'phone', value: string): Promise<void> {
+  const owner = ctx.db
+    .selectFrom('users')
+    .select('id')
+    .where(field, '=', value)
+    .where('closed_at', 'is', null);
+  if (await owner.executeTakeFirst()) throw taken(field);
+}
+
+/** For a write that lost the race for an email or phone number. */
+export function rethrowAsTaken(error: unknown): never {
+  const index = brokenUniqueness(error);
+  throw index === 'users_email' ? taken('email') : index === 'users_phone' ? taken('phone') : error;
+}
+
+export async function startSignUp(ctx: Context, request: SignUpRequest): Promise<CodeSent> {
+  await refuseIfTaken(ctx, 'email', request.email);
+  await refuseIfTaken(ctx, 'phone', request.phone);
+  const applicant: Applicant = {
+    email: request.email,
+    full_name: request.full_name,
+    password_hash: await ctx.secrets.slowHash(request.password),
+    device: deviceOf(ctx, request),
+  };
+  return sendCode(ctx, 'sign_up', request.phone, applicant);
+}
+
+export async function correctSignUpPhone(ctx: Context, signUpId: string, phone: string): Promise<CodeSent> {
+  await countAttempt(ctx, CORRECTIONS, signUpId);
+  await refuseIfTaken(ctx, 'phone', phone);
+  return resendCode(ctx, signUpId, phone);
+}
+
+export async function finishSignUp(ctx: Context, signUpId: string, code: string): Promise<Tokens> {
+  const id = randomUUID();
+  const tokens = await redeemCode(
+    ctx,
+    { id: signUpId, purpose: 'sign_up', code },
+    async (commit, { device, ...applicant }: Applicant, phone) => {
+      const user = { ...applicant, id, phone, created_at: commit.clock.now() };
+      await commit.db.insertInto('users').values(user).execute().catch(rethrowAsTaken);
+      await openWallet(commit, id);
+      await requestStaticAccount(commit, id);
+      return startSession(commit, id, device);
+    },
+  );
+  // Sign-up never waits for the bank.
+  void ctx.jobs.detach('issue account', askBankForAccount(ctx, id));
+  return tokens;
+}

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { parsePhone } from '@/domain/phone';
+
+const percent = (most: number) => z.coerce.number().min(0).max(most);
+const isLoopback = (url: string) => ['127.0.0.1', 'localhost', '[::1]'].includes(new URL(url).hostname);
+
+const Common = z.object({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default('.data'),
+  DATABASE_URL: z.string().optional(),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(16),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  TRUST_PROXY: z.string().optional(),
+  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(60_000),
+  METRICS_PORT: z.coerce.number().int().min(0).max(65_535).optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  PROVIDER_TIMEOUT_MS: z.coerce.number().int().min(50).max(8000).default(8000),
+  PLAN_MARKUP_PERCENT: percent(100).default(0),
+  CONVERSION_RATE_PERCENT: percent(100).min(1).default(80),
+  CONVERSION_LINE: z
+    .string()
+    .refine((line) => parsePhone(line).ok, 'must be a Nigerian mobile number')
+    .optional(),
+});
+
+/** How the wallet reaches the outside. Live mode takes it from settings; the stand-in makes its own. */
+export const Connection = z.object({
+  SERVER_SECRET: z.string('is required').min(32, 'must have at least 32 characters'),
+  PROVIDER_URL: z
+    .url({ protocol: /^https?$/, error: 'is required, as a URL', abort: true })
+    .refine((url) => url.startsWith('https:') || isLoopback(url), 'must be https'),
+  PROVIDER_KEY: z.string('is required').min(16, 'must have at least 16 characters'),
+  PROVIDER_NOTICE_SECRET: z
+    .string('is required')
+    .regex(/^whsec_[\w+/=]{32,}$/, 'must be whsec_ and 24 or more bytes in base64'),
+});
+export type Connection = z.infer<typeof Connection>;
+
+const Live = Common.extend({
+  ...Connection.shape,
+  WALLET_MODE: z.literal('live'),
+  DATABASE_URL: z.string('is required'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'is required, as an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string('is required'),
+});
+
+const StandIn = Common.extend({
+  WALLET_MODE: z.literal('stand-in'),
+  NODE_ENV: z
+    .string()
+    .refine((name) => name !== 'production', "can't be production with test money; set WALLET_MODE=live")
+    .optional(),
+});
+
+const Settings = z.discriminatedUnion('WALLET_MODE', [StandIn, Live], 'must be stand-in or live');
+export type Settings = Readonly<z.infer<typeof Settings>>;
+
+/** A mistake that the operator can mend; shown without a stack trace. */
+export class SetupError extends Error {}
+
+/** Fails closed: anything missing or malformed stops the start, with every cause named. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const settings = Settings.safeParse({ WALLET_MODE: 'stand-in', ...given });
+  if (settings.success) return Object.freeze(settings.data);
+  const causes = settings.error.issues.map((issue) => `  ${issue.path.join('.')} ${issue.message}`);
+  throw new SetupError(`These settings need mending:\n${causes.join('\n')}`);
+}

@@ -1,0 +1,82 @@
+import type { NoAccountReason } from '@/domain/api/funding';
+
+export const funding = `
+create table account_requests (
+  id uuid primary key,
+  user_id uuid not null unique references users,
+  state text not null,
+  created_at timestamptz not null,
+  next_check_at timestamptz
+);
+create index account_requests_due on account_requests (next_check_at) where next_check_at is not null;
+
+create table funding_accounts (
+  id uuid primary key,
+  user_id uuid not null references users,
+  provider_id text not null unique,
+  kind text not null,
+  bank_name text not null,
+  account_number text not null,
+  account_name text not null,
+  amount_kobo bigint,
+  expires_at timestamptz,
+  status text not null,
+  created_at timestamptz not null
+);
+create index funding_accounts_user on funding_accounts (user_id, created_at);
+create unique index funding_accounts_one_static on funding_accounts (user_id)
+  where kind = 'static' and status = 'active';
+
+create table deposits (
+  id uuid primary key,
+  reference text not null,
+  user_id uuid references users,
+  funding_account_id uuid references funding_accounts,
+  account_number text not null,
+  amount_kobo bigint not null,
+  sender_name text not null,
+  sender_bank text not null,
+  session_id text not null,
+  created_at timestamptz not null
+);
+create index deposits_session on deposits (session_id);
+`;
+
+declare module '../tables' {
+  interface Tables {
+    /** A static account that the bank has yet to issue. Its id is the reference of every try. */
+    account_requests: {
+      id: string;
+      user_id: string;
+      state: NoAccountReason;
+      created_at: Date;
+      next_check_at: Date | null;
+    };
+    funding_accounts: {
+      id: string;
+      user_id: string;
+      provider_id: string;
+      kind: 'static' | 'dynamic';
+      bank_name: string;
+      account_number: string;
+      account_name: string;
+      amount_kobo: number | null;
+      expires_at: Date | null;
+      status: 'active' | 'expired' | 'used';
+      created_at: Date;
+    };
+    /** Every transfer that the bank reported. Its id is its transaction's; `user_id` is null while in suspense. */
+    deposits: {
+      id: string;
+      reference: string;
+      user_id: string | null;
+      funding_account_id: string | null;
+      account_number: string;
+      amount_kobo: number;
+      sender_name: string;
+      sender_bank: string;
+      session_id: string;
+      created_at: Date;
+    };
+  }
+}

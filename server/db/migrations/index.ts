@@ -1,0 +1,22 @@
+import { sql, type Migration } from 'kysely';
+import { accounts } from './01-accounts';
+import { ledger } from './02-ledger';
+import { operations } from './03-operations';
+import { funding } from './04-funding';
+import { plans } from './05-plans';
+
+const scripts = {
+  '01-accounts': accounts,
+  '02-ledger': ledger,
+  '03-operations': operations,
+  '04-funding': funding,
+  '05-plans': plans,
+};
+
+/** A released migration never changes; a later one alters what it made. */
+export const migrations: Record<string, Migration> = Object.fromEntries(
+  Object.entries(scripts).map(([name, script]) => [
+    name,
+    { up: async (db) => void (await sql.raw(script).execute(db)) } satisfies Migration,
+  ]),
+);

@@ -1,0 +1,71 @@
+import { sql } from 'kysely';
+import { Health, Home, HomeQuery, Wallet } from '@/domain/api/home';
+import { toProfile } from '../accounts/profile';
+import type { Context } from '../context';
+import { fundingSummary } from '../funding/summary';
+import { identifyCaller, type Caller } from '../http/caller';
+import { route } from '../http/route';
+import { planTroubles } from '../plans/trouble';
+import type { Subject } from '../subject';
+import { historyPage } from '../transactions/history';
+import { dismissWatchers, waitForChange, wakeWatchers } from './watch';
+
+const RECENT = 5;
+
+const toWallet = ({ balance_kobo, hold_kobo, waiting_kobo }: Caller): Wallet => ({
+  balance_kobo,
+  hold_kobo,
+  waiting_kobo,
+});
+
+const serverFacts = (ctx: Context) => ({
+  server_time: ctx.clock.now().toISOString(),
+  test_money: ctx.settings.WALLET_MODE === 'stand-in',
+});
+
+async function homeOf(ctx: Context, caller: Caller): Promise<Home> {
+  const [funding, recent, troubles] = await Promise.all([
+    fundingSummary(ctx, caller.id),
+    historyPage(ctx, caller.id, {}, RECENT),
+    planTroubles(ctx),
+  ]);
+  return {
+    ...serverFacts(ctx),
+    version: caller.version,
+    profile: toProfile(ctx, caller),
+    wallet: toWallet(caller),
+    funding,
+    recent: recent.items,
+    troubles,
+  };
+}
+
+export const home: Subject = {
+  openRoutes: (app, ctx) => {
+    app.get('/health', route('Answers once the server and its database are ready', Health), async () => {
+      await sql`select 1`.execute(ctx.db);
+      return { ok: true as const, ...serverFacts(ctx) };
+    });
+  },
+
+  userRoutes: (app, ctx) => {
+    app.get('/wallet', route('Gives the balances', Wallet), ({ caller }) => toWallet(caller));
+
+    const summary =
+      'Gives all that Home shows. With `after`, waits up to 25 s for a later version, or answers 204';
+    app.get(
+      '/home',
+      route(summary, Home, { querystring: HomeQuery }),
+      async ({ caller, query, headers }, reply) => {
+        if (query.after !== caller.version) return homeOf(ctx, caller);
+        if (await waitForChange(ctx, caller.id, caller.version, reply.raw)) {
+          return homeOf(ctx, await identifyCaller(ctx, headers.authorization));
+        }
+        return reply.status(204 as 200).send(undefined as never);
+      },
+    );
+    app.addHook('preClose', async () => dismissWatchers(ctx));
+  },
+
+  jobs: (ctx) => ctx.jobs.every(0, 'wake watchers', () => wakeWatchers(ctx)),
+};

@@ -1,0 +1,76 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import type { Logger } from 'pino';
+import type { Clock } from './clock';
+
+const TICK_MS = 250;
+
+interface Job {
+  name: string;
+  everySeconds: number;
+  /** Returns true while more work is waiting. Must be safe to run on several servers at once. */
+  run: () => Promise<boolean | void>;
+  dueAt: number;
+  running?: Promise<void>;
+}
+
+/** Background work. What is due lives in the database; this only decides when to look. */
+export class Jobs {
+  private readonly jobs: Job[] = [];
+  private readonly tasks = new Set<Promise<unknown>>();
+  private timer?: NodeJS.Timeout;
+  private stopped = false;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly log: Logger,
+  ) {}
+
+  every(everySeconds: number, name: string, run: Job['run']): void {
+    this.jobs.push({ name, everySeconds, run, dueAt: 0 });
+  }
+
+  /** Work that a request starts and doesn't wait for. A failure is logged, and shutdown waits for it. */
+  detach(name: string, work: Promise<unknown>): Promise<void> {
+    const task: Promise<void> = work
+      .then(
+        () => undefined,
+        (err: unknown) => this.log.error({ err, job: name }, 'background work failed'),
+      )
+      .finally(() => this.tasks.delete(task));
+    this.tasks.add(task);
+    return task;
+  }
+
+  start(): void {
+    this.timer = setInterval(() => {
+      for (const job of this.jobs) void this.runIfDue(job);
+    }, TICK_MS);
+  }
+
+  /** Runs what is due, in the order registered, and waits for it. */
+  async runDue(): Promise<void> {
+    for (const job of this.jobs) {
+      await job.running;
+      await this.runIfDue(job);
+    }
+  }
+
+  async stop(): Promise<void> {
+    this.stopped = true;
+    clearInterval(this.timer);
+    while (this.tasks.size > 0) await Promise.all(this.tasks);
+  }
+
+  private runIfDue(job: Job): Promise<void> | undefined {
+    if (!job.running && !this.stopped && this.clock.now().getTime() >= job.dueAt) {
+      job.dueAt = this.clock.after(job.everySeconds).getTime();
+      job.running = this.detach(job.name, this.drain(job)).finally(() => (job.running = undefined));
+    }
+    return job.running;
+  }
+
+  private async drain(job: Job): Promise<void> {
+    // The embedded database answers without I/O, so a loop that never yields would starve requests.
+    while (!this.stopped && (await job.run())) await nextTurn();
+  }
+}

@@ -1,0 +1,124 @@
+import { CompiledQuery } from 'kysely';
+import type { TransactionDetails } from '@/domain/api/transactions';
+import { lagosDay } from '@/domain/limits';
+import type { Goods, ProviderOrder } from '@/domain/provider/orders';
+import type { TransactionType } from '@/domain/transactions';
+import type { Context } from '../context';
+import { brokenUniqueness } from '../db/database';
+import { timelineSteps, type TransactionRow } from './records';
+import { admitWaiting } from './wallets';
+
+// The two steps of every order. Each is one prepared statement, so one round trip and one commit.
+
+export interface NewHold {
+  id: string;
+  userId: string;
+  type: TransactionType;
+  amountKobo: number;
+  dailyLimitKobo: number;
+  idempotencyKey: string;
+  orderHash: string;
+  providerOrder: ProviderOrder;
+  details: TransactionDetails;
+  firstCheckAt: Date;
+}
+
+const PLACE = `
+  with wallet as (
+    update wallets set balance_kobo = balance_kobo - $3, hold_kobo = hold_kobo + $3,
+      spent_kobo = case when spend_day >= $4 then spent_kobo else 0 end + $3,
+      spend_day = greatest(spend_day, $4), version = version + 1
+    where user_id = $2 and not frozen and not closed and balance_kobo >= $3
+      and case when spend_day >= $4 then spent_kobo else 0 end + $3 <= $5
+    returning user_id
+  ), posted as (
+    insert into postings (transaction_id, step, user_id, from_account, to_account, amount_kobo, created_at)
+    select $1, 'hold', user_id, 'balance', 'hold', $3, $6 from wallet
+  )
+  insert into transactions (id, user_id, amount_kobo, status, created_at, updated_at, sent_at, type, idempotency_key,
+    order_hash, provider_ref, recipient, provider_order, details, timeline, next_check_at)
+  select $1, user_id, $3, 'pending', $6, $6, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15 from wallet
+  returning *`;
+
+/** Returns nothing, having taken nothing, if the wallet can't spend this or the id exists already. */
+export async function placeHold(ctx: Context, hold: NewHold): Promise<TransactionRow | undefined> {
+  const now = ctx.clock.now();
+  const values = [
+    hold.id,
+    hold.userId,
+    hold.amountKobo,
+    lagosDay(now),
+    hold.dailyLimitKobo,
+    now,
+    hold.type,
+    hold.idempotencyKey,
+    hold.orderHash,
+    hold.providerOrder.reference,
+    hold.providerOrder.recipient,
+    JSON.stringify(hold.providerOrder),
+    JSON.stringify(hold.details),
+    timelineSteps(now, 'pending'),
+    hold.firstCheckAt,
+  ];
+  try {
+    return (await ctx.db.executeQuery<TransactionRow>(CompiledQuery.raw(PLACE, values))).rows[0];
+  } catch (error) {
+    if (brokenUniqueness(error)) return undefined;
+    throw error;
+  }
+}
+
+const END = `
+  with locked as (
+    select user_id from wallets where user_id = $2 for no key update
+  ), ended as (
+    update transactions set status = $3, timeline = timeline || $4, goods = $5, updated_at = $6, next_check_at = $7
+    where id = $1 and status = 'pending' and user_id = (select user_id from locked)
+    returning *
+  ), posted as (
+    insert into postings (transaction_id, step, user_id, from_account, to_account, amount_kobo, created_at)
+    select id, 'end_hold', user_id, 'hold', $8, amount_kobo, $6 from ended
+  )
+  update wallets set hold_kobo = hold_kobo - amount_kobo, balance_kobo = balance_kobo + $9,
+    spent_kobo = spent_kobo - case when spend_day = $10 then $9 else 0 end, version = version + 1
+  from ended where wallets.user_id = ended.user_id
+  returning ended.*, waiting_kobo`;
+
+async function endHold(
+  ctx: Context,
+  order: TransactionRow,
+  end: { delivered: boolean; goods?: Goods; nextCheckAt?: Date },
+): Promise<TransactionRow | undefined> {
+  const now = ctx.clock.now();
+  const values = [
+    order.id,
+    order.user_id,
+    end.delivered ? 'success' : 'refunded',
+    end.delivered ? timelineSteps(now, 'success') : timelineSteps(now, 'failed', 'refunded'),
+    end.goods ? JSON.stringify(end.goods) : null,
+    now,
+    end.nextCheckAt ?? null,
+    end.delivered ? 'provider' : 'balance',
+    end.delivered ? 0 : order.amount_kobo,
+    lagosDay(order.created_at),
+  ];
+  const { rows } = await ctx.db.executeQuery<TransactionRow & { waiting_kobo: number }>(
+    CompiledQuery.raw(END, values),
+  );
+  if (rows[0]?.waiting_kobo) await admitWaiting(ctx, order.user_id);
+  return rows[0];
+}
+
+/** Charges a pending order. Returns nothing if it is no longer pending. */
+export const settleHold = (
+  ctx: Context,
+  order: TransactionRow,
+  goods?: Goods,
+): Promise<TransactionRow | undefined> => endHold(ctx, order, { delivered: true, goods });
+
+/** Gives back a pending order's money and its part of that day's allowance. Returns nothing if it is no longer pending. */
+export const releaseHold = (
+  ctx: Context,
+  order: TransactionRow,
+  nextCheckAt?: Date,
+): Promise<TransactionRow | undefined> => endHold(ctx, order, { delivered: false, nextCheckAt });

@@ -1,0 +1,53 @@
+import type { Context } from '../context';
+import { Refusal } from '../http/refusal';
+import { releaseHold } from '../ledger/holds';
+import type { TransactionRow } from '../ledger/records';
+import { bookLoss, returnCharge } from '../ledger/returns';
+import { withWallet } from '../ledger/wallets';
+import { logStaffAction, refuseOwnWallet } from '../queue/staff-actions';
+import { announceResult, currentOrder } from './outcomes';
+import { isOrder, type Order } from './provider-calls';
+import { requery } from './requery';
+
+const WATCH_AFTER_SECONDS = 30;
+
+async function giveBack(ctx: Context, order: Order): Promise<TransactionRow | undefined> {
+  // The provider may deliver after all, so we keep asking.
+  if (order.status === 'pending') return releaseHold(ctx, order, ctx.clock.after(WATCH_AFTER_SECONDS));
+  await bookLoss(ctx, order);
+  return returnCharge(ctx, order, 'Refunded by support');
+}
+
+/** The one way that money moves on an unknown outcome: an agent's decision, at the operator's risk. */
+export async function refundByAgent(
+  ctx: Context,
+  seen: TransactionRow,
+  decision: { agentId: string; reason: string },
+): Promise<TransactionRow> {
+  const { agentId, reason } = decision;
+  refuseOwnWallet(agentId, seen.user_id);
+  if (!isOrder(seen)) throw new Refusal('conflict', "This is money that came in, so it can't be refunded.");
+  if (seen.status === 'refunded') throw new Refusal('conflict', 'This was already refunded.');
+
+  const { order: checked } = await requery(ctx, seen);
+  return withWallet(ctx, seen.user_id, async (commit) => {
+    const order = await currentOrder(commit, checked);
+    if (order.status === 'refunded')
+      throw new Refusal('conflict', 'The money has just gone back to the wallet.');
+    if (order.type === 'withdraw')
+      throw new Refusal('conflict', "A withdrawal comes back only on the bank's word.");
+    if (order.status !== seen.status) {
+      throw new Refusal('conflict', 'The provider has just confirmed delivery, so nothing was refunded.');
+    }
+    await logStaffAction(commit, {
+      agent_id: agentId,
+      action: 'refund',
+      subject_id: order.id,
+      user_id: order.user_id,
+      reason,
+    });
+    const refunded = (await giveBack(commit, order)) as TransactionRow;
+    await announceResult(commit, refunded, agentId);
+    return refunded;
+  });
+}

@@ -1,0 +1,45 @@
+import { Agent, request } from 'undici';
+import { providerContracts, type Providers } from '@/domain/provider';
+import type { Operation } from '@/domain/provider/operation';
+
+export interface ProviderAddress {
+  /** Asked at each call, because the stand-in's port is known only once the server listens. */
+  url: () => string;
+  key: string;
+  timeoutMs: number;
+}
+
+const mapValues = <From, To>(record: Record<string, From>, change: (value: From, key: string) => To) =>
+  Object.fromEntries(Object.entries(record).map(([key, value]) => [key, change(value, key)]));
+
+/** Implements every provider against the published contract. Anything but a readable 200 throws. */
+export function connectProviders(address: ProviderAddress): { providers: Providers; close(): Promise<void> } {
+  const dispatcher = new Agent({ maxResponseSize: 20 * 1024 * 1024 });
+  const headers = { authorization: `Bearer ${address.key}`, 'content-type': 'application/json' };
+
+  const call = async (path: string, operation: Operation, input: unknown) => {
+    const reply = await request(`${address.url().replace(/\/$/, '')}/${path}`, {
+      method: 'POST',
+      dispatcher,
+      headers,
+      body: JSON.stringify(input),
+      signal: AbortSignal.timeout(address.timeoutMs),
+    });
+    const text = await reply.body.text();
+    if (reply.statusCode !== 200) throw new Error(`${path} answered ${reply.statusCode}`);
+    try {
+      return operation.output.parse(JSON.parse(text));
+    } catch {
+      // The parser's own message would quote the reply, which may hold a token.
+      throw new Error(`${path} gave a reply that doesn't follow the contract`);
+    }
+  };
+
+  const providers = mapValues<Record<string, Operation>, unknown>(providerContracts, (contract, provider) =>
+    mapValues(
+      contract,
+      (operation, name) => (input: unknown) => call(`${provider}/${name}`, operation, input),
+    ),
+  );
+  return { providers: providers as Providers, close: () => dispatcher.destroy() };
+}
