@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { PinPad } from '@/components/ui/pin-pad';
+import { Text } from '@/components/ui/text';
+import { useNewPin } from '@/hooks/use-new-pin';
+import { api } from '@/lib/api';
+import { refreshHome } from '@/lib/home';
+import { Screen } from '../screen';
+
+export function SetPinScreen(): ReactNode {
+  // The wallet says whether a PIN is set, even if the reply to setting it was lost.
+  const pad = useNewPin((pin) => api.post('/pin', { pin }).finally(refreshHome));
+  return (
+    <Screen eyebrow="Last step" title="Set your PIN" footer={<PinPad {...pad} />}>
+      <Text color="secondary">
+        You will enter it for every payment. Pick one that your family can’t guess.
+      </Text>
+    </Screen>
+  );
+}

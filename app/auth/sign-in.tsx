@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { parseEmail, parsePassword } from '@/domain/credentials';
+import { useForm } from '@/hooks/use-form';
+import { signIn } from '@/lib/session/entry';
+import { Screen } from '../screen';
+
+export function SignInScreen(): ReactNode {
+  const form = useForm({ email: parseEmail, password: parsePassword }, signIn);
+  return (
+    <Screen title="Welcome back" footer={<Button title="Sign in" busy={form.busy} onPress={form.submit} />}>
+      <Banner {...form.failure} />
+      <Field label="Email" kind="email" {...form.field('email')} />
+      <Field label="Password" kind="password" onSubmitEditing={form.submit} {...form.field('password')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Field } from '@/components/ui/field';
+import { parseEmail, parseFullName, parseNewPassword } from '@/domain/credentials';
+import { parsePhone } from '@/domain/phone';
+import { useForm } from '@/hooks/use-form';
+import { signUp } from '@/lib/session/entry';
+import { Screen } from '../screen';
+
+const RULES = { full_name: parseFullName, phone: parsePhone, email: parseEmail, password: parseNewPassword };
+
+export function SignUpScreen(): ReactNode {
+  const form = useForm(RULES, signUp);
+  return (
+    <Screen
+      title="Create account"
+      footer={<Button title="Continue" busy={form.busy} onPress={form.submit} />}
+    >
+      <Banner {...form.failure} />
+      <Field
+        label="Full name"
+        kind="name"
+        placeholder="As on your bank account"
+        {...form.field('full_name')}
+      />
+      <Field label="Phone number" kind="phone" placeholder="0803 000 0001" {...form.field('phone')} />
+      <Field label="Email" kind="email" placeholder="name@example.com" {...form.field('email')} />
+      <Field
+        label="Password"
+        kind="newPassword"
+        placeholder="8 characters or more"
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
+    </Screen>
+  );
+}

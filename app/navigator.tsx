@@ -1,0 +1,60 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import { Page } from '@/components/ui/page';
+import { Loading } from '@/components/ui/states';
+import { useHomeStore } from '@/lib/home';
+import { useEntry, useOnboarding } from '@/lib/session/entry';
+import { useSession } from '@/lib/session/store';
+import { codeScreens, pinScreens, signedOutScreens } from './auth/screens';
+import { fundingScreens } from './funding/screens';
+import { dataScreens } from './data/screens';
+import { payScreens } from './pay/screens';
+import type { RouteList, Routes, ScreenGroup } from './routes';
+import { Tabs } from './tabs/tabs';
+
+const Stack = createNativeStackNavigator<RouteList>();
+
+const walletScreens: ScreenGroup = {
+  Tabs: { component: Tabs },
+  ...fundingScreens,
+  ...dataScreens,
+  ...payScreens,
+};
+
+/** Only the screens of the user's present stage exist, so no way back leads into an earlier one. */
+function useStage(): { name: string; screens: ScreenGroup; first?: keyof Routes } | null {
+  const signedIn = useSession((state) => state.session !== null);
+  const awaitsCode = useEntry((state) => state.awaited !== null);
+  const hasPin = useHomeStore((state) => state.home?.profile.has_pin);
+  const isNewcomer = useOnboarding((state) => state.showFundingAccount);
+  if (!signedIn)
+    return awaitsCode
+      ? { name: 'code', screens: codeScreens }
+      : { name: 'signed out', screens: signedOutScreens };
+  if (hasPin === undefined) return null;
+  if (!hasPin) return { name: 'pin', screens: pinScreens };
+  return { name: 'wallet', screens: walletScreens, first: isNewcomer ? 'FundingAccount' : 'Tabs' };
+}
+
+export function Navigator(): ReactNode {
+  const stage = useStage();
+  if (!stage) {
+    return (
+      <Page>
+        <Loading what="Opening your wallet" />
+      </Page>
+    );
+  }
+  return (
+    <Stack.Navigator key={stage.name} initialRouteName={stage.first} screenOptions={{ headerShown: false }}>
+      {Object.entries(stage.screens).map(([name, { component, options }]) => (
+        <Stack.Screen
+          key={name}
+          name={name as keyof Routes}
+          component={component as ComponentType}
+          options={options}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

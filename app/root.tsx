@@ -1,0 +1,63 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { OfflineStrip, TestMoneyStrip } from '@/components/ui/status-strips';
+import { Toast } from '@/components/ui/toast';
+import { colors } from '@/constants/theme';
+import { useStayingCurrent } from '@/hooks/use-staying-current';
+import { useConnection } from '@/lib/connection';
+import { catchUp } from '@/lib/home';
+import { queryClient } from '@/lib/queries';
+import { useServerFacts } from '@/lib/server-facts';
+import { restoreSession, useSession } from '@/lib/session/store';
+import { useToast } from '@/lib/toast';
+import { Navigator } from './navigator';
+
+void SplashScreen.preventAutoHideAsync();
+
+const navigationTheme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.page,
+    card: colors.page,
+    border: colors.border,
+  },
+};
+
+function Shell(): ReactNode {
+  useStayingCurrent();
+  const testMoney = useServerFacts((facts) => facts.testMoney);
+  const offline = useConnection((state) => state.offline);
+  const toast = useToast((state) => state.message);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.whole}>
+      <SafeAreaView edges={['top', 'left', 'right']} role="main" style={styles.whole}>
+        {testMoney && <TestMoneyStrip />}
+        {offline && <OfflineStrip onRetry={catchUp} />}
+        <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+          <Navigator />
+        </NavigationContainer>
+        <Toast message={toast} />
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Root(): ReactNode {
+  const restored = useSession((state) => state.restored);
+  useEffect(() => void restoreSession().finally(SplashScreen.hide), []);
+  return (
+    <SafeAreaProvider style={styles.whole}>
+      <StatusBar style="light" />
+      <QueryClientProvider client={queryClient}>{restored && <Shell />}</QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({ whole: { flex: 1, backgroundColor: colors.page } });

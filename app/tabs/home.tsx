@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { ServiceTiles } from '@/components/home/service-tiles';
+import { WalletCard } from '@/components/home/wallet-card';
+import { TransactionRow } from '@/components/transactions/transaction-row';
+import { Section } from '@/components/ui/page';
+import { Empty } from '@/components/ui/states';
+import { useLiveHome } from '@/hooks/use-home';
+import { useConnection } from '@/lib/connection';
+import { usePreferences } from '@/lib/preferences';
+import { serverNow } from '@/lib/server-facts';
+import { FundingNotices, PayInLine } from '../funding/on-home';
+import { BuyAgain, OrderNotices } from '../pay/on-home';
+import { Screen } from '../screen';
+
+const TILES = [{ type: 'data', screen: 'Data' }] as const;
+
+export function HomeScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { profile, wallet, recent } = useLiveHome();
+  const offline = useConnection((state) => state.offline);
+  const hidden = usePreferences((state) => state.balanceHidden);
+  return (
+    <Screen eyebrow="Wallet" title={`Hello, ${profile.full_name.split(' ')[0]}`}>
+      <WalletCard
+        wallet={wallet}
+        offline={offline}
+        hidden={hidden}
+        onToggleHidden={() => void usePreferences.save({ balanceHidden: !hidden })}
+        onFund={() => navigation.navigate('FundWallet')}
+      >
+        <PayInLine />
+      </WalletCard>
+      <OrderNotices />
+      <FundingNotices />
+      <ServiceTiles
+        tiles={TILES.map(({ type, screen }) => ({ type, onPress: () => navigation.navigate(screen) }))}
+      />
+      <BuyAgain />
+      <Section title={offline ? 'Recent · offline' : 'Recent'}>
+        {recent.length === 0 && (
+          <Empty icon="receipt-outline" message="Nothing yet. Fund your wallet to start." />
+        )}
+        {recent.map((transaction) => (
+          <TransactionRow
+            key={transaction.id}
+            transaction={transaction}
+            now={serverNow()}
+            onPress={() => navigation.navigate('Receipt', { id: transaction.id })}
+          />
+        ))}
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Inline } from '@/components/ui/layout';
+import { Mark } from '@/components/ui/mark';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { SERVICES } from '@/constants/services';
+import { colors, radii, space } from '@/constants/theme';
+import type { TransactionType } from '@/domain/transactions';
+
+export function ServiceTiles({
+  tiles,
+}: {
+  tiles: { type: TransactionType; onPress: () => void }[];
+}): ReactNode {
+  return (
+    <Inline wrap style={styles.grid}>
+      {tiles.map(({ type, onPress }) => (
+        <Tappable key={type} onPress={onPress} style={styles.tile}>
+          <Mark spec={{ icon: SERVICES[type].icon }} />
+          <Text variant="tiny" centered style={styles.name}>
+            {SERVICES[type].label}
+          </Text>
+        </Tappable>
+      ))}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    minWidth: '22%',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
+    backgroundColor: colors.card,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderRadius: radii.row,
+  },
+  name: { fontSize: 12 },
+});

@@ -1,0 +1,40 @@
+import type Ionicons from '@expo/vector-icons/Ionicons';
+import type { Transaction } from '@/domain/api/transactions';
+import type { Network } from '@/domain/phone';
+import { isCredit, type TransactionStatus, type TransactionType } from '@/domain/transactions';
+import type { Tone } from './theme';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+/** What a round mark shows: a network, an icon, or the initials of a name. */
+export type MarkSpec = { network: Network } | { icon: IconName; tone?: Tone } | { name: string };
+
+export const SERVICES: Record<TransactionType, { label: string; icon: IconName; done: string }> = {
+  data: { label: 'Data', icon: 'wifi', done: 'Delivered' },
+  airtime: { label: 'Airtime', icon: 'call', done: 'Delivered' },
+  electricity: { label: 'Electricity', icon: 'flash', done: 'Paid' },
+  cable: { label: 'Cable TV', icon: 'tv', done: 'Renewed' },
+  exam: { label: 'Exam PINs', icon: 'school', done: 'Delivered' },
+  esim: { label: 'eSIM', icon: 'airplane', done: 'Delivered' },
+  airtime_cash: { label: 'To cash', icon: 'swap-horizontal', done: 'Received' },
+  withdraw: { label: 'Withdraw', icon: 'arrow-up', done: 'Sent' },
+  fund_transfer: { label: 'Transfer', icon: 'arrow-down', done: 'Received' },
+  fund_card: { label: 'Card', icon: 'card', done: 'Received' },
+  refund: { label: 'Refund', icon: 'return-down-back', done: 'Received' },
+};
+
+export const STATUSES: Record<TransactionStatus, { label: string; tone: Tone; icon: IconName }> = {
+  pending: { label: 'Pending', tone: 'accent', icon: 'time-outline' },
+  success: { label: 'Successful', tone: 'success', icon: 'checkmark' },
+  failed: { label: 'Failed', tone: 'error', icon: 'close' },
+  refunded: { label: 'Refunded', tone: 'notice', icon: 'return-down-back' },
+};
+
+export function statusLabel({ type, status }: Pick<Transaction, 'type' | 'status'>): string {
+  return status === 'success' ? SERVICES[type].done : STATUSES[status].label;
+}
+
+export function markOf({ type, details }: Pick<Transaction, 'type' | 'details'>): MarkSpec {
+  if (isCredit(type)) return { icon: SERVICES[type].icon, tone: 'success' };
+  return details.network ? { network: details.network } : { icon: SERVICES[type].icon };
+}

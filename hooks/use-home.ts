@@ -1,0 +1,26 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type { Home } from '@/domain/api/home';
+import { useForeground } from '@/lib/device/foreground';
+import { useHomeStore, watchHome } from '@/lib/home';
+
+/** The wallet, on a signed-in screen. Those mount only once it is known. */
+export function useHome(): Home {
+  const home = useHomeStore((state) => state.home);
+  // Signing out empties the store a moment before the screen goes.
+  const [first] = useState(home);
+  return (home ?? first) as Home;
+}
+
+/** The same, kept up to the second while this screen is in view and the app is in front. */
+export function useLiveHome(): Home {
+  const isFocused = useIsFocused();
+  const inFront = useForeground();
+  useEffect(() => {
+    if (!isFocused || !inFront) return;
+    const watching = new AbortController();
+    void watchHome(watching.signal);
+    return () => watching.abort();
+  }, [isFocused, inFront]);
+  return useHome();
+}

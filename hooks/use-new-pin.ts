@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import { parseNewPin } from '@/domain/credentials';
+import { useAction } from './use-action';
+
+/** Props for a PinPad that takes a new PIN twice. */
+export function useNewPin(save: (pin: string) => Promise<unknown>) {
+  const [first, setFirst] = useState<string | null>(null);
+  const action = useAction(async (pin: string) => {
+    setFirst(null);
+    if (first === pin) return save(pin);
+    if (first) throw new Error("The two PINs didn't match. Start again.");
+    const parsed = parseNewPin(pin);
+    if (!parsed.ok) throw new Error(parsed.message);
+    setFirst(pin);
+  });
+  return {
+    prompt: first ? 'Enter it again' : 'Choose a 4-digit PIN',
+    onComplete: (pin: string) => void action.run(pin),
+    busy: action.busy,
+    error: action.error?.message,
+  };
+}

@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** Our own last request decides whether we are offline. */
+export const useConnection = create(() => ({ offline: false }));

@@ -1,0 +1,20 @@
+import type { MarkSpec } from '@/constants/services';
+import type { NewBeneficiary } from '@/domain/api/beneficiaries';
+import type { PurchaseOrder } from '@/domain/api/purchases';
+
+/** An order that a form has filled in and the user has yet to confirm. Plain data, so it can be stored. */
+export interface OrderDraft {
+  order: PurchaseOrder;
+  /** Saved for next time, once the order has been placed. */
+  save?: NewBeneficiary;
+  /** What the confirm sheet shows above the price. */
+  review: {
+    mark: MarkSpec;
+    /** Drawn large: the number, meter or account that the money goes to. */
+    recipient: string;
+    caption: string;
+    facts: { label: string; value: string }[];
+    /** What the user must know before paying, such as a plan's restriction. */
+    notice?: string;
+  };
+}

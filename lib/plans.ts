@@ -1,0 +1,12 @@
+import { queryOptions } from '@tanstack/react-query';
+import type { Plan, PlanService } from '@/domain/api/plans';
+import { api } from './api';
+import { KEPT_OFFLINE } from './queries';
+
+/** A service's plans, for `useQuery` or `queryClient.fetchQuery`. */
+export const plansQuery = (service: PlanService, operator?: string) =>
+  queryOptions({
+    ...KEPT_OFFLINE,
+    queryKey: ['plans', service, operator ?? null],
+    queryFn: () => api.get<Plan[]>('/plans', { params: { service, network: operator } }),
+  });

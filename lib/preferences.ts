@@ -1,0 +1,3 @@
+import { storedState } from './stored';
+
+export const usePreferences = storedState('user', 'preferences', { balanceHidden: false });

@@ -1,0 +1,37 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { focusManager, QueryClient } from '@tanstack/react-query';
+import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/query-persist-client-core';
+import { useForeground } from './device/foreground';
+import { storageOf } from './stored';
+
+/** Spread into a query's options to keep its answer on the phone. Never for a receipt: it may hold a token. */
+export const KEPT_OFFLINE = { meta: { keptOffline: true }, gcTime: Infinity } as const;
+
+/** Server data that belongs to one screen. The wallet itself is in lib/home. */
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { networkMode: 'always', retry: false },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+useForeground.subscribe((inFront) => focusManager.setFocused(inFront));
+
+const persister = createAsyncStoragePersister({ storage: storageOf('cache'), key: 'queries' });
+
+persistQueryClientSubscribe({
+  queryClient,
+  persister,
+  dehydrateOptions: {
+    shouldDehydrateQuery: (query) => query.meta?.keptOffline === true && query.state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+  },
+});
+
+export async function restoreQueries(): Promise<void> {
+  const hydrateOptions = { defaultOptions: { queries: { gcTime: Infinity } } };
+  // A cache that can't be read is dropped, and fills again from the server.
+  await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity, hydrateOptions }).catch(
+    () => undefined,
+  );
+}

@@ -1,0 +1,70 @@
+import type { CodeSent, Tokens } from '@/domain/api/auth';
+import { api } from '../api';
+import { isRefusal } from '../api/errors';
+import { deviceFields } from '../device/identity';
+import { storedState } from '../stored';
+import { beginSession, forgetSession } from './store';
+
+export type AwaitedCode = CodeSent & { purpose: 'sign_up' | 'new_device' };
+
+/** Android kills apps while their user reads the code, so the step is kept. The password never is. */
+export const useEntry = storedState<{ awaited: AwaitedCode | null }>('device', 'entry', { awaited: null });
+
+/** A new user sees their funding account before Home, until they move on from it. */
+export const useOnboarding = storedState('user', 'onboarding', { showFundingAccount: false });
+
+function awaitCode(
+  purpose: AwaitedCode['purpose'],
+  { challenge_id, sent_to, expires_at, resend_at }: CodeSent,
+): Promise<void> {
+  return useEntry.save({ awaited: { purpose, challenge_id, sent_to, expires_at, resend_at } });
+}
+
+export const abandonCode = (): Promise<void> => useEntry.save({ awaited: null });
+
+export const replaceCode = (awaited: AwaitedCode, sent: CodeSent): Promise<void> =>
+  awaitCode(awaited.purpose, sent);
+
+export async function signUp(form: {
+  email: string;
+  password: string;
+  phone: string;
+  full_name: string;
+}): Promise<void> {
+  await awaitCode(
+    'sign_up',
+    await api.post<CodeSent>('/auth/signup', { ...form, ...(await deviceFields()) }),
+  );
+}
+
+export async function correctPhone(awaited: AwaitedCode, phone: string): Promise<void> {
+  await replaceCode(
+    awaited,
+    await api.post<CodeSent>('/auth/phone/change', { signup_id: awaited.challenge_id, phone }),
+  );
+}
+
+export async function signIn(form: { email: string; password: string }): Promise<void> {
+  try {
+    await beginSession(await api.post<Tokens>('/auth/signin', { ...form, ...(await deviceFields()) }));
+  } catch (error) {
+    if (!isRefusal(error, 'device_code_required')) throw error;
+    await awaitCode('new_device', error.body as unknown as CodeSent);
+  }
+}
+
+export async function enterCode({ purpose, challenge_id }: AwaitedCode, code: string): Promise<void> {
+  if (purpose === 'sign_up') {
+    const tokens = await api.post<Tokens>('/auth/phone/verify', { signup_id: challenge_id, code });
+    await beginSession(tokens, () => useOnboarding.save({ showFundingAccount: true }));
+  } else {
+    await beginSession(await api.post<Tokens>('/auth/device-code', { challenge_id, code }));
+  }
+  await abandonCode();
+}
+
+/** Works offline too: the phone forgets its tokens whatever the server hears. */
+export async function signOut(): Promise<void> {
+  await api.post('/auth/signout', {}, { timeout: 4000 }).catch(() => undefined);
+  await forgetSession();
+}

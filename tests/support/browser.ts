@@ -1,0 +1,143 @@
+import assert from 'node:assert/strict';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { after, test } from 'node:test';
+import { chromium } from 'playwright-core';
+import { eventually, PIN, walletForFile } from './wallet';
+
+export const SMALL = { width: 360, height: 640 };
+export const LARGE = { width: 390, height: 844 };
+export const WEB_ROOT = join(__dirname, '../../dist/web');
+
+const executablePath = (process.env.PATH ?? '')
+  .split(delimiter)
+  .flatMap((directory) =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(directory, name)),
+  )
+  .find(existsSync);
+
+const NO_CHROMIUM =
+  'No Chromium on PATH. Install it to run the browser tests, such as with: apt-get install chromium';
+if (!executablePath && process.env.CI) throw new Error(NO_CHROMIUM);
+
+export const launchChromium = () => chromium.launch({ executablePath, args: ['--disable-quic'] });
+
+/** A phone's worth of helps. Each finds things as a person does, by their visible words, and waits for them. */
+function phoneOf(page) {
+  const visible = (locator) => locator.filter({ visible: true });
+  const named = (name) => ({ name, exact: typeof name === 'string' });
+  const phone = {
+    page,
+    /** A string names the control whole; a regular expression, in part. */
+    control: (name) =>
+      ['button', 'radio', 'switch', 'tab', 'link']
+        .map((role) => visible(page.getByRole(role, named(name))))
+        .reduce((all, one) => all.or(one))
+        .first(),
+    tap: (name) => phone.control(name).click(),
+    field: (label) =>
+      visible(page.getByRole('textbox', named(label)).or(page.getByRole('searchbox', named(label)))).first(),
+    type: (label, text) => phone.field(label).fill(text),
+    sees: (text) => visible(page.getByText(text)).first().waitFor(),
+    lacks: (text) =>
+      eventually(async () => (await visible(page.getByText(text)).count()) === 0, `${text} to go`),
+    enterPin: async (pin = PIN) => {
+      for (const digit of pin) await phone.tap(digit);
+    },
+    pasteCode: (code) => phone.field('Code digit').fill(code),
+    clipboard: () => page.evaluate('navigator.clipboard.readText()'),
+    /** As when Android kills the app and the user opens it again. */
+    reopen: () => page.reload(),
+    setOffline: (offline) => page.context().setOffline(offline),
+    setInFront: (inFront) =>
+      page.evaluate(`{
+        Object.defineProperty(document, 'visibilityState', { configurable: true, value: '${inFront ? 'visible' : 'hidden'}' });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }`),
+    /** With SCREENSHOTS set to a folder, saves the screen at both phone sizes and with large text. */
+    shot: async (name) => {
+      const folder = process.env.SCREENSHOTS;
+      if (!folder) return;
+      const before = page.viewportSize();
+      const save = async (suffix, size) => {
+        await page.setViewportSize(size);
+        await page.waitForTimeout(200);
+        await page.screenshot({ path: join(folder, `${name}-${suffix}.png`) });
+      };
+      if (before.width > LARGE.width) return save('desk', before);
+      await save('390', LARGE);
+      await save('360', SMALL);
+      await page.evaluate(ENLARGE_TEXT);
+      await save('large-text', SMALL);
+      await page.evaluate('window.restoreText()');
+      await page.setViewportSize(before);
+    },
+  };
+  return phone;
+}
+
+// A browser ignores the phone's font scale, so this applies 1.5 (1.3 for titles, as the app caps them).
+const ENLARGE_TEXT = `{
+  const texts = [...document.querySelectorAll('[dir=auto], input, textarea')]
+    .filter((node) => !node.closest('[aria-hidden=true]'))
+    .map((node) => ({ node, css: node.style.cssText, size: parseFloat(getComputedStyle(node).fontSize) }));
+  for (const { node, size } of texts) Object.assign(node.style, { fontSize: size * (size > 20 ? 1.3 : 1.5) + 'px', lineHeight: 'normal' });
+  window.restoreText = () => texts.forEach(({ node, css }) => (node.style.cssText = css));
+}`;
+
+/** Opens the app in a new browser profile: a fresh install, or already signed in as `user`. */
+export async function openPhone(browser, url, user?, contextOptions = {}) {
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const context = await browser.newContext({
+    viewport: SMALL,
+    timezoneId: 'Africa/Lagos',
+    permissions,
+    ...contextOptions,
+  });
+  context.setDefaultTimeout(20_000);
+  const page = await context.newPage();
+  const crashes = [];
+  page.on('pageerror', (error) => crashes.push(error.message));
+  if (user) {
+    await page.goto(`${url}/health`);
+    await page.evaluate(`{
+      localStorage.setItem('device:install', '{"format":1,"state":{"hasRun":true}}');
+      localStorage.setItem('fingerprint', '${user.device_fingerprint}');
+      sessionStorage.setItem('session', '${JSON.stringify({ ...user.tokens, expires_at_ms: Date.now() + 600_000 })}');
+    }`);
+  }
+  await page.goto(url);
+  return { ...phoneOf(page), crashes };
+}
+
+/** One server and one browser for a test file. `browserTest` hands each test an `open(user?, contextOptions?)`. */
+export function appForFile(environment = {}) {
+  if (!executablePath)
+    return { wallet: undefined, browserTest: (name) => test(name, { skip: NO_CHROMIUM }, () => {}) };
+  let launched;
+  after(async () => (await launched)?.close());
+  const wallet = walletForFile(environment, { webRoot: WEB_ROOT });
+
+  const browserTest = (name, run) =>
+    test(name, async () => {
+      const browser = await (launched ??= launchChromium());
+      const phones = [];
+      try {
+        await run(async (user, contextOptions) => {
+          phones.push(await openPhone(browser, wallet.url, user, contextOptions));
+          return phones.at(-1);
+        });
+        assert.deepEqual(
+          phones.flatMap((phone) => phone.crashes),
+          [],
+        );
+      } catch (error) {
+        for (const { page, crashes } of phones)
+          console.error('On screen:', await page.innerText('body'), crashes);
+        throw error;
+      } finally {
+        await Promise.all(browser.contexts().map((context) => context.close()));
+      }
+    });
+  return { wallet, browserTest };
+}

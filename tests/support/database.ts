@@ -1,0 +1,18 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+
+async function onServer(url, statement) {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** A new, empty database on the PostgreSQL server at TEST_DATABASE_URL, or nothing if that isn't set. */
+export async function freshPostgres() {
+  const server = process.env.TEST_DATABASE_URL;
+  if (!server) return undefined;
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await onServer(server, `create database ${name}`);
+  const url = Object.assign(new URL(server), { pathname: name }).href;
+  return { url, drop: () => onServer(server, `drop database ${name} with (force)`) };
+}

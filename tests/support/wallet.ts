@@ -1,0 +1,205 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, before, beforeEach } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { serve } from '../../cli/serve';
+import { readSettings } from '../../server/config';
+import { freshPostgres } from './database';
+
+export const PIN = '2580';
+export const PASSWORD = 'correct horse 9';
+export const MTN_1GB = { type: 'data', network: 'MTN', plan_code: 'MTN-1GB-30', amount_kobo: 45_000 };
+
+/** Waits until `check` gives something truthy, and returns that. */
+export async function eventually(check, what = 'the condition') {
+  for (const deadline = Date.now() + 20_000; Date.now() < deadline; await sleep(25)) {
+    const result = await check();
+    if (result) return result;
+  }
+  assert.fail(`Gave up waiting for ${what}`);
+}
+
+/** Asserts a 4xx with this code, and returns its body. */
+export function assertRefused(reply, code) {
+  assert.equal(reply.body?.code, code, JSON.stringify(reply.body));
+  assert.ok(reply.status >= 400 && reply.status < 500 && reply.body.message);
+  return reply.body;
+}
+
+/** Asserts a 2xx, and returns its body. */
+export function accepted(reply) {
+  assert.ok(reply.status < 300, `${reply.status} ${JSON.stringify(reply.body)}`);
+  return reply.body;
+}
+
+/** An HTTP client. Each call gives {status, body, headers}. */
+export function clientOf(url, token = () => undefined) {
+  const call = async (method, path, body, headers = {}) => {
+    const reply = await fetch(url() + path, {
+      method,
+      body: body === undefined ? undefined : JSON.stringify(body),
+      headers: {
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(token() && { authorization: `Bearer ${token()}` }),
+        ...headers,
+      },
+    });
+    const text = await reply.text();
+    const isJson = text && reply.headers.get('content-type')?.includes('json');
+    return { status: reply.status, headers: reply.headers, body: isJson ? JSON.parse(text) : text };
+  };
+  return withVerbs(call);
+}
+
+const withVerbs = (call) => ({
+  call,
+  get: (path, headers?) => call('GET', path, undefined, headers),
+  post: (path, body = {}, headers?) => call('POST', path, body, headers),
+});
+
+let people = 0;
+
+/** Details for a sign-up that no other test in this process uses. */
+export function newPerson(overrides = {}) {
+  people += 1;
+  return {
+    email: `ada${people}@example.com`,
+    phone: `+234803${String(people).padStart(7, '0')}`,
+    full_name: 'Ada Okafor',
+    password: PASSWORD,
+    device_fingerprint: randomUUID(),
+    ...overrides,
+  };
+}
+
+/** Drives a wallet at `url` as its users do, and the stand-in at `standInUrl` as a tester does. */
+export function driverOf(url, standInUrl = url) {
+  const open = clientOf(url);
+  const controls = clientOf(standInUrl);
+  const sandbox = async (path, body?, method = body ? 'POST' : 'GET') =>
+    accepted(await controls.call(method, `/sandbox${path}`, body));
+  const messagesTo = (to) => sandbox(`/messages?to=${encodeURIComponent(to)}`);
+  const codeSentTo = async (to) => (await messagesTo(to)).find((message) => message.code).code;
+
+  /** A signed-in client that refreshes its token when the clock has passed it, as the app does. */
+  const userOf = (person, tokens) => {
+    const plain = clientOf(url, () => user.tokens.access_token);
+    const call = async (...request) => {
+      const reply = await plain.call(...request);
+      if (reply.body?.code !== 'unauthorized') return reply;
+      const refreshed = await open.post('/auth/refresh', { refresh_token: user.tokens.refresh_token });
+      if (refreshed.status !== 200) return reply;
+      user.tokens = refreshed.body;
+      return plain.call(...request);
+    };
+    const user = {
+      ...person,
+      ...withVerbs(call),
+      id: tokens.user_id,
+      tokens,
+      read: async (path) => accepted(await user.get(path)),
+      wallet: () => user.read('/wallet'),
+      balance: async () => (await user.wallet()).balance_kobo,
+      account: () => eventually(async () => (await user.read('/home')).funding.account, 'a funding account'),
+      fund: async (amount_kobo, more = {}) =>
+        sandbox('/transfers', {
+          account_number: (await user.account()).account_number,
+          amount_kobo,
+          ...more,
+        }),
+      /** Without a `type`, the order changes MTN 1GB for the user's own number. */
+      buy: (order = {}, key = randomUUID()) =>
+        user.post(
+          '/purchases',
+          { pin: PIN, ...(!order.type && { ...MTN_1GB, phone: person.phone }), ...order },
+          { 'idempotency-key': key },
+        ),
+    };
+    return user;
+  };
+
+  return {
+    ...open,
+    sandbox,
+    messagesTo,
+    codeSentTo,
+    userOf,
+    switches: (positions) => sandbox('/switches', positions),
+    advance: (advance_seconds) => sandbox('/clock', { advance_seconds }),
+    providerOrders: (recipient) => sandbox(`/orders?recipient=${encodeURIComponent(recipient)}`),
+    assertBooksBalance: async () => assert.deepEqual(await sandbox('/audit'), { ok: true, problems: [] }),
+    /** Signs up through the API. `pin: null` stops before the PIN. */
+    newUser: async ({ balance = 0, pin = PIN, agent = false, ...details } = {}) => {
+      const person = newPerson(details);
+      const { signup_id, sent_to } = accepted(await open.post('/auth/signup', person));
+      const user = userOf(
+        person,
+        accepted(await open.post('/auth/phone/verify', { signup_id, code: await codeSentTo(sent_to) })),
+      );
+      if (pin) accepted(await user.post('/pin', { pin }));
+      if (balance) await user.fund(balance);
+      if (agent) await sandbox('/agents', { email: person.email });
+      return user;
+    },
+  };
+}
+
+/** The real server on a free port: on PostgreSQL if TEST_DATABASE_URL is set, else on the embedded database. */
+export function testWallet(environment = {}, options = {}) {
+  let postgres;
+  const logs = [];
+  const listen = async (PORT) => {
+    const settings = readSettings({
+      PORT,
+      DATA_DIR: ':memory:',
+      DATABASE_URL: postgres?.url,
+      DATABASE_POOL_SIZE: '8',
+      PROVIDER_TIMEOUT_MS: '1500',
+      ...environment,
+    });
+    const logTo = {
+      write: (line) => void (process.env.TEST_LOGS ? process.stderr.write(line) : logs.push(line)),
+    };
+    wallet.server = await serve(settings, { logTo, ...options });
+  };
+  const wallet = {
+    ...driverOf(() => wallet.server.url),
+    server: undefined,
+    logs,
+    get url() {
+      return wallet.server.url;
+    },
+    get ctx() {
+      return wallet.server.ctx;
+    },
+    start: async () => {
+      postgres = await freshPostgres();
+      await listen('0');
+    },
+    /** Needs a DATA_DIR on disk. `whileDown` runs between the stop and the start. */
+    restart: async (whileDown?) => {
+      await wallet.server.close();
+      await whileDown?.();
+      await listen(new URL(wallet.url).port);
+    },
+    stop: async () => {
+      await wallet.server?.close();
+      await postgres?.drop();
+    },
+  };
+  return wallet;
+}
+
+/** One server for a test file. Each test starts with the stand-in behaving, and the file ends with an audit. */
+export function walletForFile(environment = {}, options = {}) {
+  const wallet = testWallet(environment, options);
+  let started;
+  const start = () => (started ??= wallet.start());
+  before(start);
+  beforeEach(async () => {
+    await start();
+    await wallet.switches({ purchase: 'ok', accounts: 'instant' });
+  });
+  after(() => wallet.assertBooksBalance().finally(wallet.stop));
+  return wallet;
+}
