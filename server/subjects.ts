@@ -1,4 +1,5 @@
 import { accounts } from './accounts';
+import { beneficiaries } from './beneficiaries';
 import { funding } from './funding';
 import { home } from './home';
 import { mail } from './mail/outbox';
@@ -13,6 +14,7 @@ export const subjects: Record<string, Subject> = {
   accounts,
   funding,
   plans,
+  beneficiaries,
   purchases,
   orders,
   transactions,

@@ -1,5 +1,6 @@
 import type { Plan } from '@/domain/api/plans';
 import { formatPhone, type Network } from '@/domain/phone';
+import { nightBonus, planTitle, restrictionNotice } from '@/domain/plan-words';
 import type { OrderDraft } from './draft';
 
 export function dataDraft(plan: Plan, recipient: { phone: string; nickname?: string | null }): OrderDraft {
@@ -20,7 +21,8 @@ export function dataDraft(plan: Plan, recipient: { phone: string; nickname?: str
       mark: { network },
       recipient: formatPhone(phone),
       caption: nickname ? `${nickname} · ${network}` : network,
-      facts: [{ label: 'Plan', value: plan.name }],
+      facts: [{ label: 'Plan', value: [planTitle(plan), nightBonus(plan)].filter(Boolean).join(', ') }],
+      notice: restrictionNotice(plan),
     },
   };
 }

@@ -4,6 +4,7 @@ import { ledger } from './02-ledger';
 import { operations } from './03-operations';
 import { funding } from './04-funding';
 import { plans } from './05-plans';
+import { beneficiaries } from './06-beneficiaries';
 
 const scripts = {
   '01-accounts': accounts,
@@ -11,6 +12,7 @@ const scripts = {
   '03-operations': operations,
   '04-funding': funding,
   '05-plans': plans,
+  '06-beneficiaries': beneficiaries,
 };
 
 /** A released migration never changes; a later one alters what it made. */
