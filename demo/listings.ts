@@ -1,39 +1,30 @@
 import { z } from 'zod';
 import { NetworkName } from '@/domain/api/fields';
-import { NETWORKS } from '@/domain/phone';
+import type { PlanService } from '@/domain/api/plans';
 import type { Providers } from '@/domain/provider';
+import type { ListedPlan } from '@/domain/provider/biller';
+import { DATA_PLANS } from './data-plans';
 import { OK, type Part, type World } from './world';
 
-const RANGE = [
-  { size: '500MB', data_mb: 500, price: '250.00' },
-  { size: '1GB', data_mb: 1024, price: '450.00' },
-  { size: '2GB', data_mb: 2048, price: '1,000.00' },
-];
-
-const rangeOf = (network: string) =>
-  RANGE.map(({ size, ...plan }) => ({
-    ...plan,
-    code: `${network}-${size}-30`,
-    name: `${size} 30 days`,
-    validity_days: 30,
-  }));
+/** What each service's operators sell until a tester replaces it. */
+const RANGES: Partial<Record<PlanService, Record<string, ListedPlan[]>>> = { data: DATA_PLANS };
 
 /** What the biller sells. */
 export function createListings(world: World): Part<Pick<Providers['biller'], 'list_plans'>> {
-  const replaced = world.memory.shelf<unknown[]>('data listings');
+  const replaced = world.memory.shelf<unknown[]>('listings');
   return {
     serves: {
       list_plans: async ({ service }) => ({
-        listings:
-          service === 'data'
-            ? NETWORKS.map((operator) => ({ operator, plans: replaced.get(operator) ?? rangeOf(operator) }))
-            : [],
+        listings: Object.entries(RANGES[service] ?? {}).map(([operator, range]) => ({
+          operator,
+          plans: replaced.get(`${service} ${operator}`) ?? range,
+        })),
       }),
     },
     routes: (app) => {
       const schema = { params: z.object({ network: NetworkName }), body: z.array(z.unknown()) };
       app.put('/listings/:network', { schema, bodyLimit: 4 * 1024 * 1024 }, async ({ params, body }) => {
-        replaced.set(params.network, body);
+        replaced.set(`data ${params.network}`, body);
         await world.notices.send('plans.changed', {});
         return OK;
       });

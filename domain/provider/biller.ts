@@ -1,18 +1,36 @@
 import { z } from 'zod';
+import { typed } from '../api/fields';
 import { PLAN_SERVICES } from '../api/plans';
+import { parseNaira } from '../money';
 import type { Contract } from './operation';
 import { orderOperations } from './orders';
 
+export const MAX_PLAN_NAME_LENGTH = 300;
+/** 100TB. */
+export const MAX_DATA_MB = 100 * 1024 * 1024;
+export const MAX_VALIDITY_DAYS = 3650;
+
+/** Some vendors send codes and prices as JSON numbers. A huge one has lost digits by the time we see it. */
+const TextOrNumber = z.union([z.string(), z.number().min(0).max(Number.MAX_SAFE_INTEGER).transform(String)]);
+
+export const listedText = (maxLength: number) =>
+  z
+    .string()
+    .trim()
+    .min(1)
+    .max(maxLength)
+    .regex(/^[^\0\p{Cs}]*$/u, 'Holds characters that cannot be stored');
+
 /** A plan as its vendor lists it. Size and validity are read from the name unless they are given. */
 export const ListedPlan = z.object({
-  code: z.string().trim().min(1).max(200),
-  name: z.string().trim().min(1).max(300),
-  /** Naira, as text. */
-  price: z.string(),
-  data_mb: z.int().positive().optional(),
-  validity_days: z.int().positive().optional(),
+  code: TextOrNumber.pipe(listedText(200)),
+  name: listedText(MAX_PLAN_NAME_LENGTH).transform((name) => name.replace(/\s+/g, ' ')),
+  /** Naira, read as kobo. Zeros past the kobo, as in `450.0000`, are dropped. */
+  price: TextOrNumber.pipe(typed((text) => parseNaira(text.replace(/(\.\d\d)0{2,}$/, '$1')))),
+  data_mb: z.int().positive().max(MAX_DATA_MB).nullish(),
+  validity_days: z.int().positive().max(MAX_VALIDITY_DAYS).nullish(),
 });
-export type ListedPlan = z.infer<typeof ListedPlan>;
+export type ListedPlan = z.input<typeof ListedPlan>;
 
 export const biller = {
   ...orderOperations,

@@ -1,7 +1,7 @@
 import { PLAN_SERVICES, type PlanService } from '@/domain/api/plans';
-import { parseNaira } from '@/domain/money';
 import { ListedPlan } from '@/domain/provider/biller';
 import { inOneCommit, type Context } from '../context';
+import { readPlanName } from './names';
 
 async function syncListing(
   ctx: Context,
@@ -11,12 +11,9 @@ async function syncListing(
 ): Promise<void> {
   const rows = listed.flatMap((raw) => {
     const { data: plan } = ListedPlan.safeParse(raw);
-    const price = plan && parseNaira(plan.price);
-    if (!plan || !price?.ok) return [];
-    const { code, name, data_mb, validity_days } = plan;
-    return [
-      { service, network_or_country: operator, code, name, cost_kobo: price.value, data_mb, validity_days },
-    ];
+    if (!plan) return [];
+    const { code, name, price } = plan;
+    return [{ service, network_or_country: operator, code, name, cost_kobo: price, ...readPlanName(name) }];
   });
   if (rows.length === 0) return;
   await inOneCommit(ctx, async ({ db }) => {
