@@ -39,6 +39,8 @@ export const biller = {
       "Lists a service's plans by operator. Each row is {code, name, price, data_mb?, validity_days?}.",
     input: z.object({ service: z.enum(PLAN_SERVICES) }),
     // Rows are checked one by one, so that a bad row costs only itself.
-    output: z.object({ listings: z.array(z.object({ operator: z.string(), plans: z.array(z.unknown()) })) }),
+    output: z.object({
+      listings: z.array(z.object({ operator: z.string(), plans: z.array(z.unknown()).nullish() })),
+    }),
   },
 } satisfies Contract;

@@ -1,23 +1,19 @@
 import type { Plan, PlanService } from '@/domain/api/plans';
 import type { Context } from '../context';
-import type { Tables } from '../db/tables';
 import { Refusal } from '../http/refusal';
+import { operatorKey } from './listing';
+import { shelfOf, type Offer } from './shelves';
 
-/** Adds the operator's markup, rounded up to a whole kobo. */
-function toPlan(ctx: Context, { cost_kobo, ...plan }: Tables['plans']): Plan {
-  const basisPoints = Math.round(ctx.settings.PLAN_MARKUP_PERCENT * 100);
-  return { ...plan, price_kobo: cost_kobo + Math.ceil((cost_kobo * basisPoints) / 10_000) };
-}
+const NO_PLANS: readonly Plan[] = [];
 
-export async function listPlans(ctx: Context, service: PlanService, operator?: string): Promise<Plan[]> {
-  let query = ctx.db
-    .selectFrom('plans')
-    .selectAll()
-    .where('service', '=', service)
-    .orderBy('cost_kobo')
-    .orderBy('code');
-  if (operator) query = query.where('network_or_country', '=', operator);
-  return (await query.execute()).map((row) => toPlan(ctx, row));
+/** Cheapest first. It is the same array until the service's plans change. */
+export async function listPlans(
+  ctx: Context,
+  service: PlanService,
+  operator?: string,
+): Promise<readonly Plan[]> {
+  const shelf = await shelfOf(ctx, service);
+  return (operator ? shelf?.operators.get(operatorKey(operator)) : shelf)?.plans ?? NO_PLANS;
 }
 
 export interface PlanAsSeen {
@@ -30,24 +26,16 @@ export interface PlanAsSeen {
 }
 
 /** The plan that the user chose, with the vendor's price, if it still is what they saw. */
-export async function unchangedPlan(
-  ctx: Context,
-  seen: PlanAsSeen,
-): Promise<{ plan: Plan; costKobo: number }> {
-  const row = await ctx.db
-    .selectFrom('plans')
-    .selectAll()
-    .where('service', '=', seen.service)
-    .where('network_or_country', '=', seen.operator)
-    .where('code', '=', seen.code)
-    .executeTakeFirst();
-  if (!row)
+export async function unchangedPlan(ctx: Context, seen: PlanAsSeen): Promise<Offer> {
+  const shelf = await shelfOf(ctx, seen.service);
+  const offer = shelf?.operators.get(operatorKey(seen.operator))?.offers.get(seen.code);
+  if (!offer)
     throw new Refusal('plan_changed', 'This plan is no longer sold. Nothing was taken.', { plan: null });
 
-  const plan = toPlan(ctx, row);
+  const { plan } = offer;
   const differs = (['price_kobo', 'data_mb', 'validity_days'] as const).some(
     (field) => seen[field] !== undefined && seen[field] !== plan[field],
   );
   if (differs) throw new Refusal('plan_changed', 'This plan has changed. Nothing was taken.', { plan });
-  return { plan, costKobo: row.cost_kobo };
+  return offer;
 }

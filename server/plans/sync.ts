@@ -1,38 +1,136 @@
+import { createHash } from 'node:crypto';
+import { sql } from 'kysely';
 import { PLAN_SERVICES, type PlanService } from '@/domain/api/plans';
-import { ListedPlan } from '@/domain/provider/biller';
-import { inOneCommit, type Context } from '../context';
-import { readPlanName } from './names';
+import { listedText } from '@/domain/provider/biller';
+import { inOneCommit, perServer, type Context } from '../context';
+import { networkNamed, readListing, type PlanRow } from './listing';
+import { refreshShelves } from './shelves';
 
-async function syncListing(
-  ctx: Context,
-  service: PlanService,
-  operator: string,
-  listed: unknown[],
-): Promise<void> {
-  const rows = listed.flatMap((raw) => {
-    const { data: plan } = ListedPlan.safeParse(raw);
-    if (!plan) return [];
-    const { code, name, price } = plan;
-    return [{ service, network_or_country: operator, code, name, cost_kobo: price, ...readPlanName(name) }];
-  });
-  if (rows.length === 0) return;
-  await inOneCommit(ctx, async ({ db }) => {
+const SYNC_SECONDS = 15 * 60;
+const FIRST_RETRY_SECONDS = 15;
+/** A statement takes at most 65,535 values. */
+const ROWS_PER_INSERT = 1000;
+const MOST_ROWS_LOGGED = 50;
+
+interface Listing {
+  service: PlanService;
+  operator: string;
+  turn: number;
+}
+
+const schedule = perServer(
+  () => new Map(PLAN_SERVICES.map((service) => [service, { dueAt: 0, failures: 0 }])),
+);
+
+/** Taken before asking the provider, so that a slow answer can't replace one that was asked for later. */
+async function takeTurn(ctx: Context): Promise<number> {
+  const { rows } = await sql<{ turn: number }>`select nextval('plan_sync_turns') as turn`.execute(ctx.db);
+  return rows[0]!.turn;
+}
+
+function store(ctx: Context, listing: Listing, plans: PlanRow[]): Promise<void> {
+  const { service, operator, turn } = listing;
+  const digest = createHash('sha256').update(JSON.stringify(plans)).digest('base64url');
+  return inOneCommit(ctx, async ({ db }) => {
+    // This also locks the listing, so syncs on any server take it one at a time.
+    const claimed = await db
+      .insertInto('plan_listings')
+      .values(listing)
+      .onConflict((conflict) =>
+        conflict
+          .columns(['service', 'operator'])
+          .doUpdateSet({ turn })
+          .where('plan_listings.turn', '<', turn),
+      )
+      .returning('digest')
+      .executeTakeFirst();
+    if (!claimed || claimed.digest === digest) return;
+
     await db
       .deleteFrom('plans')
       .where('service', '=', service)
       .where('network_or_country', '=', operator)
       .execute();
+    for (let start = 0; start < plans.length; start += ROWS_PER_INSERT) {
+      await db
+        .insertInto('plans')
+        .values(plans.slice(start, start + ROWS_PER_INSERT))
+        .execute();
+    }
     await db
-      .insertInto('plans')
-      .values(rows)
-      .onConflict((conflict) => conflict.doNothing())
+      .updateTable('plan_listings')
+      .set({ digest, version: sql`version + 1` })
+      .where('service', '=', service)
+      .where('operator', '=', operator)
       .execute();
   });
 }
 
-export async function syncPlans(ctx: Context): Promise<void> {
-  for (const service of PLAN_SERVICES) {
-    const { listings } = await ctx.providers.biller.list_plans({ service });
-    for (const { operator, plans } of listings) await syncListing(ctx, service, operator, plans);
+/** Returns false if the listing had nothing to sell, in which case the last good one stays. */
+async function syncListing(ctx: Context, listing: Listing, listed: unknown[]): Promise<boolean> {
+  const { service, operator } = listing;
+  const { plans, leftOut } = readListing(service, operator, listed);
+  if (leftOut.length > 0) {
+    const rows = leftOut.slice(0, MOST_ROWS_LOGGED);
+    ctx.log.warn({ service, operator, count: leftOut.length, rows }, 'plans left out');
   }
+  if (plans.length > 0) await store(ctx, listing, plans);
+  else ctx.log.warn({ service, operator }, 'empty plan listing ignored');
+  return plans.length > 0;
+}
+
+/** The vendor's rows by operator. It may list one operator in several parts. */
+async function fetchListings(ctx: Context, service: PlanService): Promise<Map<string, unknown[]>> {
+  const byOperator = new Map<string, unknown[]>();
+  for (const listing of (await ctx.providers.biller.list_plans({ service })).listings) {
+    const operator =
+      service === 'data' ? networkNamed(listing.operator) : listedText(40).safeParse(listing.operator).data;
+    if (operator) byOperator.set(operator, (byOperator.get(operator) ?? []).concat(listing.plans ?? []));
+    else
+      ctx.log.warn(
+        { service, operator: listing.operator.slice(0, 40) },
+        'plans of an unknown operator left out',
+      );
+  }
+  return byOperator;
+}
+
+async function syncService(ctx: Context, service: PlanService): Promise<void> {
+  const next = schedule(ctx).get(service)!;
+  next.dueAt = ctx.clock.after(SYNC_SECONDS).getTime();
+
+  let complete = true;
+  try {
+    const turn = await takeTurn(ctx);
+    const listings = await fetchListings(ctx, service);
+    // A biller may sell no cable or eSIMs, but it always sells data.
+    if (service === 'data' && listings.size === 0) throw new Error('The provider listed no data plans');
+    for (const [operator, listed] of listings) {
+      if (!(await syncListing(ctx, { service, operator, turn }, listed))) complete = false;
+    }
+    await refreshShelves(ctx);
+  } catch (err) {
+    complete = false;
+    ctx.log.warn({ err, service }, 'plan sync failed');
+  }
+
+  next.failures = complete ? 0 : next.failures + 1;
+  if (complete) return;
+  const wait = Math.min(FIRST_RETRY_SECONDS * 2 ** (next.failures - 1), SYNC_SECONDS);
+  next.dueAt = Math.min(next.dueAt, ctx.clock.after(wait).getTime());
+}
+
+export async function syncPlans(
+  ctx: Context,
+  services: readonly PlanService[] = PLAN_SERVICES,
+): Promise<void> {
+  await Promise.all(services.map((service) => syncService(ctx, service)));
+}
+
+export function syncDuePlans(ctx: Context): Promise<void> {
+  const now = ctx.clock.now().getTime();
+  return syncPlans(
+    ctx,
+    PLAN_SERVICES.filter((service) => schedule(ctx).get(service)!.dueAt <= now),
+  );
 }

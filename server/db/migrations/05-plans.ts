@@ -1,4 +1,5 @@
-import type { Plan } from '@/domain/api/plans';
+import type { Generated } from 'kysely';
+import type { Plan, PlanService } from '@/domain/api/plans';
 
 export const plans = `
 create table plans (
@@ -15,11 +16,33 @@ create table plans (
   apps text,
   primary key (service, network_or_country, code)
 );
+
+create sequence plan_sync_turns;
+create table plan_listings (
+  service text not null,
+  operator text not null,
+  turn bigint not null,
+  digest text,
+  version bigint not null default 0,
+  primary key (service, operator)
+);
+
+create index transactions_data_health
+  on transactions ((details->>'network'), (coalesce(details->>'family', '')), created_at) where type = 'data';
 `;
 
 declare module '../tables' {
   interface Tables {
     /** `cost_kobo` is the vendor's price; the markup is added on reading. */
     plans: Omit<Plan, 'price_kobo'> & { cost_kobo: number };
+    plan_listings: {
+      service: PlanService;
+      operator: string;
+      /** The latest sync that stored this listing, in the order that syncs asked the provider. */
+      turn: number;
+      digest: string | null;
+      /** Rises when the plans change, which tells every server to read them again. */
+      version: Generated<number>;
+    };
   }
 }

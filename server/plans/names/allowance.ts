@@ -8,7 +8,6 @@ const SIZE =
 export const NIGHT = /\b(?:mid|over)?(?:night|nite)(?:s|ly|time|life)?\b/;
 const EXTRA = /\b(?:bonus|free|extra|youtube|social|streaming)\b/;
 const PER_DAY = /^ ?(?:\/ ?day|per day|a day|every ?day|daily (?=for (?!1 ?day)))/;
-const JOINS_A_BONUS = /\+|\b(?:plus|with|incl\w*)\b/;
 const BONUS_IN_WORDS = /(?:\+ ?|\b(?:plus|with) )(?:(?! -|- )[^+()[\]|])*/g;
 // `+ 2GB daily` is how often a bonus comes, but `+ 100MB Daily Plan` is how long the plan lasts.
 const BONUS_RATE = /\bdaily\b(?! (?:plan|bundle))|(?:\/ ?|\bper |\ba )day\b/g;
@@ -59,7 +58,7 @@ function wholeMb(mb: number): number | null {
 
 /** `11GB (7GB + 4GB Night)`. Vendors round, and some count 1000MB to the GB. */
 function isBrokenDown(first: Size, rest: Size[]): boolean {
-  const opensParts = rest.length > 1 && !JOINS_A_BONUS.test(rest[0]!.lead);
+  const opensParts = rest.length > 1 && /[([=:] ?$/.test(rest[0]!.lead);
   return opensParts && Math.abs(total(rest) - first.mb) <= first.mb * 0.05;
 }
 

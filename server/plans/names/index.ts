@@ -64,9 +64,10 @@ function normalise(name: string): string {
     .replace(PRICE, ' ₦ ');
 }
 
-function readRestriction(words: string): Pick<Plan, 'restriction' | 'apps'> {
+/** `words` is the name without its bonuses: a night or YouTube bonus restricts nothing. */
+function readRestriction(name: string, words: string): Pick<Plan, 'restriction' | 'apps'> {
   const apps = APPS.filter(({ pattern }) => pattern.test(words)).map(({ app }) => app);
-  if (ROUTER.test(words)) return { restriction: 'router', apps: null };
+  if (ROUTER.test(name)) return { restriction: 'router', apps: null };
   if (apps.length > 0 || UNNAMED_APPS.test(words))
     return { restriction: 'apps', apps: apps.join(', ') || null };
   if (NIGHT.test(words.replace(ANY_HOUR, ''))) return { restriction: 'night', apps: null };
@@ -82,6 +83,6 @@ export function readPlanName(vendorName: string): PlanFacts {
     night_mb,
     validity_days: readValidity(withoutBonusRates),
     family: FAMILIES.find(([, word]) => word.test(name))?.[0] ?? null,
-    ...readRestriction(withoutBonuses),
+    ...readRestriction(name, withoutBonuses),
   };
 }
