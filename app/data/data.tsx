@@ -1,38 +1,97 @@
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { Row } from '@/components/ui/row';
-import { WhenLoaded } from '@/components/ui/states';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { PlanFilters } from '@/components/data/plan-filters';
+import { PlanRow } from '@/components/data/plan-row';
+import { PhoneRecipientFields } from '@/components/recipient/phone-recipient-fields';
+import { SavedSheet } from '@/components/recipient/saved-sheet';
+import { Stack } from '@/components/ui/layout';
+import { Empty, WhenLoaded } from '@/components/ui/states';
+import { space } from '@/constants/theme';
 import type { Plan } from '@/domain/api/plans';
 import { formatNaira } from '@/domain/money';
-import { guessNetwork } from '@/domain/phone';
+import type { Network } from '@/domain/phone';
+import type { Offer } from '@/domain/plan-offers';
+import { useDataPlans, type DataPlans } from '@/hooks/use-data-plans';
 import { useHome } from '@/hooks/use-home';
-import { api } from '@/lib/api';
+import { usePhoneRecipient } from '@/hooks/use-phone-recipient';
 import { dataDraft } from '@/lib/orders/data-draft';
+import { usePreferences } from '@/lib/preferences';
 import type { ScreenProps } from '../routes';
 import { Screen } from '../screen';
 
-export function DataScreen({ navigation }: ScreenProps<'Data'>): ReactNode {
-  const { phone } = useHome().profile;
-  const params = { service: 'data', network: guessNetwork(phone) };
-  const plans = useQuery({
-    queryKey: ['plans', params],
-    queryFn: () => api.get<Plan[]>('/plans', { params }),
-  });
+export function DataScreen({ navigation, route }: ScreenProps<'Data'>): ReactNode {
+  const { wallet } = useHome();
+  const balanceHidden = usePreferences((state) => state.balanceHidden);
+  const recipient = usePhoneRecipient(route.params);
+  const plans = useDataPlans(recipient.network);
+  const [chosen, setChosen] = useState<Plan>();
+  const list = useRef<FlashListRef<Offer>>(null);
+  const recipientHeight = useRef(0);
+  const scrollTo = (offset: number) => list.current?.scrollToOffset({ offset, animated: true });
+
+  const choose = (plan: Plan) => {
+    const to = recipient.submit();
+    if (!to) return scrollTo(0);
+    Keyboard.dismiss();
+    setChosen(plan);
+    navigation.navigate('Confirm', { draft: { ...dataDraft(plan, to), save: to.save } });
+  };
+
   return (
-    <Screen title="Buy data">
-      <WhenLoaded query={plans}>
-        {(list) =>
-          list.map((plan) => (
-            <Row
-              key={plan.code}
-              title={plan.name}
-              value={formatNaira(plan.price_kobo)}
-              selected={false}
-              onPress={() => navigation.navigate('Confirm', { draft: dataDraft(plan, { phone }) })}
-            />
-          ))
+    <Screen
+      title="Buy data"
+      subtitle={balanceHidden ? undefined : `Balance ${formatNaira(wallet.balance_kobo)}`}
+      scrolls={false}
+      overlay={recipient.saved.sheet && <SavedSheet {...recipient.saved.sheet} />}
+    >
+      <FlashList
+        ref={list}
+        data={plans.offers}
+        keyExtractor={({ plan }) => plan.code}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <Stack gap="sm" style={styles.form}>
+            <View onLayout={({ nativeEvent }) => (recipientHeight.current = nativeEvent.layout.height)}>
+              <PhoneRecipientFields recipient={recipient} />
+            </View>
+            {/* Searching scrolls the form away, so that results show above the keyboard. */}
+            {recipient.network && (
+              <PlanFilters {...plans} onSearchFocus={() => scrollTo(recipientHeight.current)} />
+            )}
+          </Stack>
         }
-      </WhenLoaded>
+        ListEmptyComponent={recipient.network && <NoPlans network={recipient.network} query={plans.query} />}
+        renderItem={({ item }) => (
+          <PlanRow
+            offer={item}
+            selected={item.plan === chosen}
+            trouble={plans.troubles.find(({ family }) => family === item.plan.family)?.trouble}
+            onPress={choose}
+          />
+        )}
+      />
     </Screen>
   );
 }
+
+function NoPlans({ network, query }: { network: Network; query: DataPlans['query'] }): ReactNode {
+  return (
+    <WhenLoaded query={query}>
+      {(plans) =>
+        plans.length > 0 ? (
+          <Empty
+            icon="search"
+            message={`No ${network} plan matches. Try a size like 2GB, or a budget like ₦500.`}
+          />
+        ) : (
+          <Empty icon="wifi" message={`No ${network} plans are on sale now. Try again later.`} />
+        )
+      }
+    </WhenLoaded>
+  );
+}
+
+const styles = StyleSheet.create({ form: { paddingBottom: space.sm } });

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, space } from '@/constants/theme';
+import type { Plan, PlanTrouble } from '@/domain/api/plans';
+import { formatNaira } from '@/domain/money';
+import type { Offer } from '@/domain/plan-offers';
+import {
+  FAMILY_NAMES,
+  formatDataSize,
+  formatValidity,
+  nightBonus,
+  planTitle,
+  restrictionLabel,
+} from '@/domain/plan-words';
+import { Badge } from '../ui/banner';
+import { Icon } from '../ui/icon';
+import { Inline, Stack } from '../ui/layout';
+import { Row } from '../ui/row';
+import { Text } from '../ui/text';
+
+interface Props {
+  offer: Offer;
+  selected: boolean;
+  trouble: PlanTrouble['trouble'] | undefined;
+  onPress: (plan: Plan) => void;
+}
+
+export function PlanRow({ offer, selected, trouble, onPress }: Props): ReactNode {
+  const { plan, perGbKobo, isBestValue, better } = offer;
+  const { data_mb, validity_days, family } = plan;
+  const facts = [
+    validity_days && formatValidity(validity_days),
+    restrictionLabel(plan),
+    family && FAMILY_NAMES[family],
+    nightBonus(plan),
+  ];
+  return (
+    <Stack gap="xs" style={styles.item}>
+      <Row
+        title={data_mb && validity_days ? formatDataSize(data_mb) : plan.name}
+        badge={
+          trouble ? (
+            <Badge tone="accent" text={trouble} />
+          ) : (
+            isBestValue && <Badge tone="success" text="Best value" />
+          )
+        }
+        subtitle={facts.filter(Boolean).join(' · ')}
+        value={formatNaira(plan.price_kobo)}
+        subvalue={perGbKobo === null ? undefined : `${formatNaira(perGbKobo)} / GB`}
+        selected={selected}
+        onPress={() => onPress(plan)}
+      />
+      {better && (
+        <Inline gap="xs" style={styles.hint}>
+          <Icon name="bulb-outline" size={14} color={colors.notice} />
+          <Text variant="small" color="notice">
+            {`Pay less: ${planTitle(better)} is ${formatNaira(better.price_kobo)}`}
+          </Text>
+        </Inline>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { paddingBottom: space.sm },
+  hint: { paddingHorizontal: space.md, paddingBottom: space.xs },
+});

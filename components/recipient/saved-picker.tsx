@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { SavedView } from '@/constants/recipient';
+import type { Beneficiary } from '@/domain/api/beneficiaries';
+import { Button } from '../ui/button';
+import { Chips } from '../ui/chips';
+import { Field } from '../ui/field';
+import { Inline, Stack } from '../ui/layout';
+import { Toggle } from '../ui/toggle';
+
+interface Props {
+  saved: SavedView;
+  onPick: (item: Beneficiary) => void;
+  /** A chip before the saved ones, such as the user's own number. */
+  first?: { item: Beneficiary; selected: boolean };
+}
+
+/** Saved numbers, meters, smartcards or accounts as chips, beside the toggle that saves a new one. */
+export function SavedPicker({ saved, onPick, first }: Props): ReactNode {
+  const { noun, match } = saved;
+  const items = first ? [first.item, ...saved.items] : saved.items;
+  return (
+    <Stack gap="sm">
+      <Inline gap="md">
+        <Stack fill>
+          {items.length > 0 && (
+            <Chips
+              label={`Saved ${noun}s`}
+              hideLabel
+              layout="scroll"
+              options={items.map(({ id, label }) => ({ value: id, title: label }))}
+              value={first?.selected ? first.item.id : match?.id}
+              onChange={(id) => onPick(items.find((item) => item.id === id) as Beneficiary)}
+            />
+          )}
+        </Stack>
+        <View>
+          {match ? (
+            <Button
+              kind="link"
+              icon="pencil"
+              title="Edit"
+              label={`Edit saved ${noun}s`}
+              onPress={saved.manage}
+            />
+          ) : (
+            <Toggle label={`Save ${noun}`} value={saved.saving} onChange={saved.setSaving} />
+          )}
+        </View>
+      </Inline>
+      {saved.saving && !match && (
+        <Field
+          label="Nickname"
+          autoCapitalize="words"
+          placeholder="Optional. Saved when you pay"
+          {...saved.nickname}
+        />
+      )}
+    </Stack>
+  );
+}

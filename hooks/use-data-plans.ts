@@ -1,0 +1,70 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import type { Plan, PlanTrouble } from '@/domain/api/plans';
+import type { Network } from '@/domain/phone';
+import { groupOf, groupsOf, toOffers, type Offer, type PlanGroup } from '@/domain/plan-offers';
+import { searchOffers } from '@/domain/plan-search';
+import { useConnection } from '@/lib/connection';
+import { catchUp } from '@/lib/home';
+import { plansQuery } from '@/lib/plans';
+import { useHome } from './use-home';
+
+export interface DataPlans {
+  query: UseQueryResult<Plan[]>;
+  offline: boolean;
+  search: string;
+  setSearch: (text: string) => void;
+  groups: PlanGroup[];
+  /** Null during a search, which spans every group. */
+  group: PlanGroup | null;
+  setGroup: (group: PlanGroup) => void;
+  offers: Offer[];
+  caption: string | undefined;
+  troubles: PlanTrouble[];
+}
+
+/** One network's plans, narrowed to a group or a search. */
+export function useDataPlans(network: Network | null): DataPlans {
+  const { recent, troubles } = useHome();
+  const offline = useConnection((state) => state.offline);
+  const query = useQuery({ ...plansQuery('data', network ?? undefined), enabled: network !== null });
+  const [search, setSearch] = useState('');
+  const [wantedGroup, setWantedGroup] = useState(() => {
+    const last = recent.find(({ type, status }) => type === 'data' && status === 'success');
+    return last ? groupOf(last.details) : 'monthly';
+  });
+
+  // Nothing wakes Home when other people's orders start to fail.
+  useEffect(() => void catchUp(), []);
+  const { isError, refetch } = query;
+  useEffect(
+    () =>
+      useConnection.subscribe((now, before) => {
+        if (isError && before.offline && !now.offline) void refetch({ cancelRefetch: false });
+      }),
+    [isError, refetch],
+  );
+
+  const plans = network ? query.data : undefined;
+  const all = useMemo(() => toOffers(plans ?? []), [plans]);
+  const groups = useMemo(() => groupsOf(all), [all]);
+  const group = [wantedGroup, 'monthly' as const, ...groups].find((one) => groups.includes(one)) ?? null;
+  const inGroup = useMemo(() => all.filter((offer) => offer.group === group), [all, group]);
+  const found = useMemo(() => searchOffers(all, search), [all, search]);
+
+  return {
+    query,
+    offline,
+    search,
+    setSearch,
+    groups,
+    group: found ? null : group,
+    setGroup: (next) => {
+      setWantedGroup(next);
+      setSearch('');
+    },
+    offers: found?.offers ?? inGroup,
+    caption: found?.caption,
+    troubles: troubles.filter((trouble) => trouble.network === network),
+  };
+}
