@@ -1,6 +1,7 @@
 import type { Providers } from '@/domain/provider';
 import type { ProviderBooks } from '@/domain/provider/books';
-import { createBank } from './bank';
+import { createBankAccounts } from './bank-accounts';
+import { createBankTransfers } from './bank-transfers';
 import { createInbox } from './inbox';
 import { createListings } from './listings';
 import { createOrders } from './orders';
@@ -9,11 +10,12 @@ import type { Part, World } from './world';
 /** Every area of the outside world, and the providers that they make up together. */
 export function createParts(world: World) {
   const inbox = createInbox();
-  const bank = createBank(world);
+  const bank = createBankAccounts(world);
+  const transfers = createBankTransfers(world, bank.latestHolderOf);
   const orders = createOrders(world);
   const listings = createListings(world);
 
-  const parts: Part<unknown>[] = [inbox, bank, orders, listings];
+  const parts: Part<unknown>[] = [inbox, transfers, bank, orders, listings];
   const providers: Providers = {
     biller: { ...orders.serves, ...listings.serves },
     bank: bank.serves,
@@ -23,7 +25,7 @@ export function createParts(world: World) {
   };
   const books = (): ProviderBooks => ({
     deliveries: orders.deliveries(),
-    received_kobo: bank.receivedKobo(),
+    received_kobo: transfers.receivedKobo(),
   });
   return { parts, providers, books, mailer: inbox.mailer };
 }

@@ -4,7 +4,7 @@ import type { Memory } from './memory';
 /** The first position of each switch is its default. */
 export const SWITCH_POSITIONS = {
   purchase: ['ok', 'fail', 'refuse', 'timeout', 'lost_reply', 'garbled'],
-  accounts: ['instant', 'slow', 'down', 'needs_identity'],
+  accounts: ['instant', 'slow', 'down', 'needs_identity', 'timeout'],
 } as const;
 type Positions = typeof SWITCH_POSITIONS;
 

@@ -1,10 +1,35 @@
-import { StaticAccount } from '@/domain/api/funding';
+import { Done, IdParams } from '@/domain/api/fields';
+import {
+  BankIdentity,
+  DepositAssignment,
+  DynamicAccount,
+  DynamicRequest,
+  StaticAccount,
+  Trace,
+  TraceClosing,
+  TraceRequest,
+  type NoAccountReason,
+} from '@/domain/api/funding';
 import { Refusal } from '../http/refusal';
-import { route } from '../http/route';
+import { DONE, route } from '../http/route';
 import type { Subject } from '../subject';
-import { takeDeposit } from './deposits';
-import { retryDueRequests } from './issuing';
+import { assignDeposit, takeDeposit } from './deposits';
+import { expireDynamicAccounts, openDynamicAccount } from './dynamic';
+import {
+  passIdentityToBank,
+  refreshAccount,
+  retryAllRequests,
+  retryDueRequests,
+  waitBrieflyForIssue,
+} from './issuing';
 import { fundingSummary } from './summary';
+import { checkWithBank, closeTraceAsAgent, openTrace } from './traces';
+
+const NO_ACCOUNT: Record<NoAccountReason, string> = {
+  issuing: 'The bank is still making your account number.',
+  needs_identity: 'The bank needs your BVN or NIN to give you an account number.',
+  unavailable: "The bank isn't giving out account numbers just now. We keep asking.",
+};
 
 export const funding: Subject = {
   userRoutes: (app, ctx) => {
@@ -12,14 +37,64 @@ export const funding: Subject = {
       '/funding-account',
       route('Gives the permanent account, or says why there is none', StaticAccount),
       async ({ caller }) => {
-        const { account, no_account_reason } = await fundingSummary(ctx, caller.id);
+        await waitBrieflyForIssue(ctx, caller.id);
+        const { account, no_account_reason: reason } = await fundingSummary(ctx, caller.id);
         if (account) return account;
-        throw new Refusal('no_funding_account', 'You have no account number yet.', {
-          reason: no_account_reason,
-        });
+        throw new Refusal('no_funding_account', NO_ACCOUNT[reason ?? 'issuing'], { reason });
       },
     );
+    app.post(
+      '/funding-account/identity',
+      route('Passes a BVN or NIN to a bank that asks for one, without keeping it', Done, {
+        body: BankIdentity,
+      }),
+      ({ caller, body }) => passIdentityToBank(ctx, caller.id, body).then(() => DONE),
+    );
+    app.post(
+      '/funding-account/dynamic',
+      route('Opens a temporary account for one amount', DynamicAccount, { body: DynamicRequest }),
+      ({ caller, body }) => openDynamicAccount(ctx, caller, body.amount_kobo),
+    );
+    app.post(
+      '/funding-account/check',
+      route('Asks the bank now for transfers whose notices never came', Done),
+      ({ caller }) => checkWithBank(ctx, caller.id).then(() => DONE),
+    );
+    app.post(
+      '/funding-account/traces',
+      route("Asks support to trace a transfer that hasn't arrived", Trace, { body: TraceRequest }),
+      ({ caller, body }) => openTrace(ctx, caller.id, body),
+    );
   },
-  notices: { 'deposit.received': takeDeposit },
-  jobs: (ctx) => ctx.jobs.every(1, 'issue accounts', () => retryDueRequests(ctx)),
+
+  staffRoutes: (app, ctx) => {
+    app.post(
+      '/deposits/:id/credit',
+      route('Credits an unmatched deposit to its owner, once', Done, {
+        params: IdParams,
+        body: DepositAssignment,
+      }),
+      ({ caller, params, body }) => assignDeposit(ctx, caller.id, params.id, body).then(() => DONE),
+    );
+    app.post(
+      '/traces/:id/close',
+      route('Closes a transfer trace with an outcome that its user sees', Done, {
+        params: IdParams,
+        body: TraceClosing,
+      }),
+      ({ caller, params, body }) =>
+        closeTraceAsAgent(ctx, caller.id, params.id, body.outcome).then(() => DONE),
+    );
+  },
+
+  notices: {
+    'deposit.received': takeDeposit,
+    'account.updated': refreshAccount,
+    'issuing.resumed': retryAllRequests,
+  },
+
+  jobs: (ctx) => {
+    ctx.jobs.every(1, 'issue accounts', () => retryDueRequests(ctx));
+    ctx.jobs.every(10, 'expire temporary accounts', () => expireDynamicAccounts(ctx));
+  },
 };

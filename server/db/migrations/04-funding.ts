@@ -26,6 +26,8 @@ create table funding_accounts (
 create index funding_accounts_user on funding_accounts (user_id, created_at);
 create unique index funding_accounts_one_static on funding_accounts (user_id)
   where kind = 'static' and status = 'active';
+create index funding_accounts_expiring on funding_accounts (expires_at)
+  where kind = 'dynamic' and status = 'active';
 
 create table deposits (
   id uuid primary key,
@@ -37,9 +39,21 @@ create table deposits (
   sender_name text not null,
   sender_bank text not null,
   session_id text not null,
+  paid_at timestamptz not null,
   created_at timestamptz not null
 );
 create index deposits_session on deposits (session_id);
+
+create table transfer_traces (
+  id uuid primary key,
+  user_id uuid not null references users,
+  amount_kobo bigint not null,
+  session_id text,
+  outcome text,
+  created_at timestamptz not null,
+  closed_at timestamptz
+);
+create index transfer_traces_user on transfer_traces (user_id, created_at);
 `;
 
 declare module '../tables' {
@@ -61,6 +75,7 @@ declare module '../tables' {
       account_number: string;
       account_name: string;
       amount_kobo: number | null;
+      /** For a static account, when the bank retired it. */
       expires_at: Date | null;
       status: 'active' | 'expired' | 'used';
       created_at: Date;
@@ -76,7 +91,17 @@ declare module '../tables' {
       sender_name: string;
       sender_bank: string;
       session_id: string;
+      paid_at: Date;
       created_at: Date;
+    };
+    transfer_traces: {
+      id: string;
+      user_id: string;
+      amount_kobo: number;
+      session_id: string | null;
+      outcome: string | null;
+      created_at: Date;
+      closed_at: Date | null;
     };
   }
 }

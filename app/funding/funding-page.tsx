@@ -1,0 +1,126 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { DepositLanded } from '@/components/funding/deposit-landed';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/row';
+import { formatNaira } from '@/domain/money';
+import { useAction } from '@/hooks/use-action';
+import { useLandedDeposit, useTransferCheck } from '@/hooks/use-funding';
+import { useLiveHome } from '@/hooks/use-home';
+import { useConnection } from '@/lib/connection';
+import { markDepositsSeen, useFundingNotes } from '@/lib/funding';
+import { usePreferences } from '@/lib/preferences';
+import { sendTestTransfer, TEST_TRANSFER_KOBO } from '@/lib/sandbox';
+import { useOnboarding } from '@/lib/session/entry';
+import { Screen } from '../screen';
+import { FundingNews } from './news';
+import { TraceSheet } from './trace-sheet';
+
+interface Props {
+  title: string;
+  eyebrow?: string;
+  /** There is no screen behind this one, so it always offers the way on. */
+  isFirst?: boolean;
+  /** Also confirms a deposit that landed while the app was closed. */
+  catchesUp?: boolean;
+  /** What a purchase still lacks. Going back to it takes the place of the confirmation. */
+  shortfallKobo?: number;
+  /** The account that a transfer is expected in. Without a number, it has expired. */
+  awaited?: { account_number?: string; amount_kobo?: number } | null;
+  /** Comes after the line that watches for the transfer. */
+  below?: ReactNode;
+  children: ReactNode;
+}
+
+/** What every funding screen shares: it watches for the money, helps to find it, and confirms when it lands. */
+export function FundingPage({
+  title,
+  eyebrow,
+  isFirst,
+  catchesUp = false,
+  shortfallKobo,
+  awaited,
+  below,
+  children,
+}: Props): ReactNode {
+  const navigation = useNavigation();
+  const { wallet, test_money } = useLiveHome();
+  const offline = useConnection((state) => state.offline);
+  const balanceHidden = usePreferences((state) => state.balanceHidden);
+  const deposit = useLandedDeposit(catchesUp);
+  const landed = shortfallKobo === undefined ? deposit : undefined;
+  const [isTracing, setTracing] = useState(false);
+  const check = useTransferCheck(() => setTracing(true));
+  const testTransfer = useAction(sendTestTransfer);
+  const expectedKobo = awaited?.amount_kobo ?? shortfallKobo;
+  const testKobo = expectedKobo || TEST_TRANSFER_KOBO;
+  const number = awaited?.account_number;
+
+  // However the user leaves the confirmation, they have seen it.
+  const landedAt = landed?.created_at;
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => landedAt && markDepositsSeen(landedAt)),
+    [navigation, landedAt],
+  );
+
+  const leaveFor = (...next: 'Data'[]) => {
+    void useOnboarding.save({ showFundingAccount: false });
+    void useFundingNotes.save({ onDynamicAccount: false });
+    navigation.reset({ index: next.length, routes: (['Tabs', ...next] as const).map((name) => ({ name })) });
+  };
+
+  return (
+    <Screen
+      title={title}
+      eyebrow={eyebrow}
+      overlay={
+        isTracing && !landed && <TraceSheet amountKobo={expectedKobo} onClose={() => setTracing(false)} />
+      }
+      footer={
+        (isFirst || landed) && (
+          <>
+            {landed && <Button title="Buy data" onPress={() => leaveFor('Data')} />}
+            <Button kind="outline" title="Continue to Home" onPress={leaveFor} />
+          </>
+        )
+      }
+    >
+      {landed ? (
+        <DepositLanded deposit={landed} wallet={wallet} balanceHidden={balanceHidden} />
+      ) : (
+        <>
+          <Banner
+            tone="accent"
+            icon="cart-outline"
+            message={
+              !!shortfallKobo &&
+              `Add ${formatNaira(shortfallKobo)} to finish your purchase. We take you back when it lands.`
+            }
+          />
+          <FundingNews />
+          {children}
+          {test_money && number && (
+            <Button
+              kind="outline"
+              icon="flask-outline"
+              title={`Send a test ${formatNaira(testKobo)}`}
+              busy={testTransfer.busy}
+              onPress={() => testTransfer.run(number, testKobo)}
+            />
+          )}
+          {awaited && (
+            <Row
+              mark={{ icon: 'time-outline' }}
+              title={number ? 'Waiting for your transfer' : 'Already paid?'}
+              subtitle={offline ? "It shows here once you're online." : 'This updates by itself.'}
+              trailing={<Button kind="link" title="I've sent it" busy={check.busy} onPress={check.run} />}
+            />
+          )}
+          <Banner tone="error" message={(check.error ?? testTransfer.error)?.message} />
+          {below}
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/ui/banner';
+import { formatAccountNumber, waitingMessage } from '@/domain/funding';
+import { formatNaira } from '@/domain/money';
+import { useTraces } from '@/hooks/use-funding';
+import { useHome } from '@/hooks/use-home';
+import { dismissNews, useFundingNotes } from '@/lib/funding';
+import { usePreferences } from '@/lib/preferences';
+
+/** What the user should know before they pay in: waiting money, a changed number, and traces. */
+export function FundingNews(): ReactNode {
+  const { wallet, funding } = useHome();
+  const { account, retired_number: retired } = funding;
+  const hidden = usePreferences((state) => state.balanceHidden);
+  const dismissed = useFundingNotes((notes) => notes.dismissed);
+  const traces = useTraces();
+  const replacement = account
+    ? `Use ${formatAccountNumber(account.account_number)} from now on`
+    : 'A new one is on its way';
+  return (
+    <>
+      <Banner
+        tone="accent"
+        icon="hourglass-outline"
+        message={
+          wallet.waiting_kobo > 0 && waitingMessage(hidden ? 'Some money' : formatNaira(wallet.waiting_kobo))
+        }
+      />
+      {retired && !dismissed.includes(retired) && (
+        <Banner
+          tone="accent"
+          message={`The bank retired your number ${formatAccountNumber(retired)}. ${replacement}. Your balance is safe.`}
+          action={account ? { title: 'Got it', onPress: () => dismissNews(retired) } : undefined}
+        />
+      )}
+      {traces.map(({ id, amount_kobo, outcome }) => (
+        <Banner
+          key={id}
+          icon="search-outline"
+          message={
+            outcome
+              ? `Your ${formatNaira(amount_kobo)} transfer: ${outcome}`
+              : `We are tracing your ${formatNaira(amount_kobo)} transfer. The answer will show here.`
+          }
+          action={outcome ? { title: 'Got it', onPress: () => dismissNews(id) } : undefined}
+        />
+      ))}
+    </>
+  );
+}

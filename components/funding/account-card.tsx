@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import { CopyBox } from '@/components/ui/copy-box';
+import { Facts } from '@/components/ui/facts';
+import { Card, Inline } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import type { DynamicAccount, StaticAccount } from '@/domain/api/funding';
+import { formatCountdown } from '@/domain/dates';
+import { formatAccountNumber } from '@/domain/funding';
+import { formatNaira } from '@/domain/money';
+
+const LAST_SECONDS = 5 * 60;
+
+function AccountDetails({
+  account,
+  onCopy,
+}: {
+  account: StaticAccount | DynamicAccount;
+  onCopy: () => void;
+}): ReactNode {
+  return (
+    <>
+      <CopyBox
+        label="Account number"
+        variant={account.kind === 'static' ? 'title' : 'heading'}
+        value={formatAccountNumber(account.account_number)}
+        onCopy={onCopy}
+      />
+      <Facts
+        facts={[
+          { label: 'Bank', value: account.bank_name },
+          { label: 'Account name', value: account.account_name },
+        ]}
+      />
+    </>
+  );
+}
+
+export function AccountCard(props: {
+  account: StaticAccount;
+  onCopy: () => void;
+  onShare: () => void;
+}): ReactNode {
+  return (
+    <Card>
+      <AccountDetails account={props.account} onCopy={props.onCopy} />
+      <Inline>
+        <Button fill icon="copy-outline" title="Copy" onPress={props.onCopy} />
+        <Button fill kind="outline" icon="share-social-outline" title="Share" onPress={props.onShare} />
+      </Inline>
+    </Card>
+  );
+}
+
+export function DynamicAccountCard(props: {
+  account: DynamicAccount;
+  secondsLeft: number;
+  onCopyNumber: () => void;
+  onCopyAmount: () => void;
+}): ReactNode {
+  return (
+    <Card gap="sm">
+      <Inline spread>
+        <Text variant="label">Expires in</Text>
+        <Text variant="heading" role="timer" color={props.secondsLeft <= LAST_SECONDS ? 'error' : 'accent'}>
+          {formatCountdown(props.secondsLeft)}
+        </Text>
+      </Inline>
+      <CopyBox
+        label="Send exactly"
+        value={formatNaira(props.account.amount_kobo)}
+        onCopy={props.onCopyAmount}
+      />
+      <AccountDetails account={props.account} onCopy={props.onCopyNumber} />
+    </Card>
+  );
+}

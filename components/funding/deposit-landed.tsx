@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/ui/banner';
+import { Facts } from '@/components/ui/facts';
+import { Box } from '@/components/ui/layout';
+import { Outcome } from '@/components/ui/states';
+import type { Wallet } from '@/domain/api/home';
+import type { Transaction } from '@/domain/api/transactions';
+import { depositRemark, waitingMessage } from '@/domain/funding';
+import { formatNaira } from '@/domain/money';
+
+interface Props {
+  deposit: Transaction;
+  wallet: Wallet;
+  balanceHidden: boolean;
+}
+
+export function DepositLanded({ deposit, wallet, balanceHidden }: Props): ReactNode {
+  const isWaiting = wallet.waiting_kobo > 0;
+  return (
+    <>
+      <Outcome
+        icon="checkmark"
+        tone="success"
+        title={`${formatNaira(deposit.amount_kobo)} received`}
+        message={isWaiting ? undefined : 'It is in your wallet, ready to spend.'}
+      />
+      <Banner message={depositRemark(deposit)} />
+      <Banner tone="accent" message={isWaiting && waitingMessage(formatNaira(wallet.waiting_kobo))} />
+      <Box>
+        <Facts
+          facts={[
+            { label: 'From', value: deposit.details.sender_name },
+            { label: 'Bank', value: deposit.details.sender_bank },
+            { label: 'Balance', value: !balanceHidden && formatNaira(wallet.balance_kobo) },
+          ]}
+        />
+      </Box>
+    </>
+  );
+}
