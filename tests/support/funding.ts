@@ -1,0 +1,50 @@
+import { randomUUID } from 'node:crypto';
+import { Webhook } from 'standardwebhooks';
+import { accepted, eventually } from './wallet';
+
+/** Signs up while the bank behaves as `accounts`, and waits until the wallet has had its first answer. */
+export async function userWithoutAccount(wallet, accounts, details = {}) {
+  await wallet.switches({ accounts });
+  const user = await wallet.newUser(details);
+  const reason = { slow: 'issuing', needs_identity: 'needs_identity' }[accounts] ?? 'unavailable';
+  await eventually(async () => (await user.get('/funding-account')).body.reason === reason, reason);
+  return user;
+}
+
+export const openDynamic = async (user, amount_kobo = 500_000) =>
+  accepted(await user.post('/funding-account/dynamic', { amount_kobo }));
+
+export const pay = (wallet, { account_number }, more = {}) =>
+  wallet.sandbox('/transfers', { account_number, ...more });
+
+export const depositsOf = async (user) => (await user.read('/transactions?type=fund_transfer')).items;
+
+export const openQueueItems = (wallet, kind) =>
+  wallet.ctx.db
+    .selectFrom('queue_items')
+    .selectAll()
+    .where('kind', '=', kind)
+    .where('closed_at', 'is', null)
+    .orderBy('created_at', 'desc')
+    .execute();
+
+export const confirmEmail = (wallet, user) =>
+  wallet.ctx.db.updateTable('users').set({ email_confirmed: true }).where('id', '=', user.id).execute();
+
+export const depositNotice = (data) =>
+  JSON.stringify({ id: `evt_${randomUUID()}`, type: 'deposit.received', data });
+
+/** Posts `body` to the wallet under a signature of `signed`, and gives the status. */
+export async function postNotice(wallet, body, { signed = body, secret = wallet.server.noticeSecret } = {}) {
+  const { id } = JSON.parse(signed);
+  const now = new Date();
+  const headers = {
+    'content-type': 'application/json',
+    'webhook-id': id,
+    'webhook-timestamp': String(Math.floor(now.getTime() / 1000)),
+    'webhook-signature': new Webhook(secret).sign(id, now, signed),
+  };
+  const reply = await fetch(`${wallet.url}/provider/notices`, { method: 'POST', headers, body });
+  await reply.text();
+  return reply.status;
+}
