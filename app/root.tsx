@@ -8,6 +8,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { OfflineStrip, TestMoneyStrip } from '@/components/ui/status-strips';
 import { Toast } from '@/components/ui/toast';
 import { colors } from '@/constants/theme';
+import { useFollowingOrders } from '@/hooks/use-following-orders';
 import { useStayingCurrent } from '@/hooks/use-staying-current';
 import { useConnection } from '@/lib/connection';
 import { catchUp } from '@/lib/home';
@@ -32,6 +33,7 @@ const navigationTheme = {
 
 function Shell(): ReactNode {
   useStayingCurrent();
+  useFollowingOrders();
   const testMoney = useServerFacts((facts) => facts.testMoney);
   const offline = useConnection((state) => state.offline);
   const toast = useToast((state) => state.message);

@@ -13,14 +13,14 @@ export function useHome(): Home {
 }
 
 /** The same, kept up to the second while this screen is in view and the app is in front. */
-export function useLiveHome(): Home {
+export function useLiveHome(isWanted = true): Home {
   const isFocused = useIsFocused();
   const inFront = useForeground();
   useEffect(() => {
-    if (!isFocused || !inFront) return;
+    if (!isWanted || !isFocused || !inFront) return;
     const watching = new AbortController();
     void watchHome(watching.signal);
     return () => watching.abort();
-  }, [isFocused, inFront]);
+  }, [isWanted, isFocused, inFront]);
   return useHome();
 }

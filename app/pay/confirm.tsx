@@ -1,37 +1,64 @@
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
-import { Banner } from '@/components/ui/banner';
-import { Facts } from '@/components/ui/facts';
-import { Box } from '@/components/ui/layout';
+import { CommonActions } from '@react-navigation/native';
+import { useCallback, useEffect, type ReactNode } from 'react';
+import { OrderReview } from '@/components/pay/order-review';
 import { PinPad } from '@/components/ui/pin-pad';
-import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
-import type { Transaction } from '@/domain/api/transactions';
+import type { TransactionType } from '@/domain/transactions';
 import { formatNaira } from '@/domain/money';
-import { useAction } from '@/hooks/use-action';
-import { api } from '@/lib/api';
+import { useConfirm } from '@/hooks/use-confirm';
+import { feelSuccess } from '@/lib/device/haptics';
 import type { ScreenProps } from '../routes';
+import { ObstacleQuestion } from './obstacle';
+
+const titleOf = (type: TransactionType) => (type === 'withdraw' ? 'Confirm withdrawal' : 'Confirm purchase');
 
 export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>): ReactNode {
-  const { order, review } = route.params.draft;
-  const [idempotencyKey] = useState(randomUUID);
-  const pay = useAction(async (pin: string) => {
-    const { id } = await api.post<Transaction>('/purchases', { ...order, pin }, { idempotencyKey });
-    navigation.reset({ routes: [{ name: 'Tabs' }, { name: 'Receipt', params: { id } }] });
-  });
+  const confirming = useConfirm(route.params.draft, route.params.withdrawn);
+  const { draft, placed, obstacle, busy, offline, balanceAfterKobo } = confirming;
+  const { order, review } = draft;
+
+  // The form goes too, so that Back from the receipt can't lead to paying again.
+  const showReceipt = useCallback(
+    (id: string) => {
+      const tabs = navigation.getState().routes.find(({ name }) => name === 'Tabs') ?? { name: 'Tabs' };
+      const routes = [tabs as { name: string }, { name: 'Receipt', params: { id } }];
+      navigation.dispatch(CommonActions.reset({ index: 1, routes }));
+    },
+    [navigation],
+  );
+  useEffect(() => {
+    if (placed?.status === 'success') feelSuccess();
+    if (placed) showReceipt(placed.id);
+  }, [placed, showReceipt]);
+
+  const showsBalance = balanceAfterKobo >= 0 && (!obstacle || obstacle.kind === 'repeat');
   return (
     <Sheet
-      title="Confirm purchase"
-      onClose={navigation.goBack}
+      title={titleOf(order.type)}
+      onClose={busy ? undefined : navigation.goBack}
       footer={
-        <PinPad prompt="Enter your PIN" onComplete={pay.run} busy={pay.busy} error={pay.error?.message} />
+        obstacle ? (
+          <ObstacleQuestion obstacle={obstacle} confirming={confirming} onShowReceipt={showReceipt} />
+        ) : (
+          <PinPad
+            prompt={busy ? 'Sending your order' : offline ? 'Connect to pay' : 'Enter your PIN'}
+            onComplete={confirming.pay}
+            busy={busy}
+            disabled={offline}
+            error={offline ? undefined : confirming.error}
+          />
+        )
       }
     >
-      <Row mark={review.mark} title={review.recipient} subtitle={review.caption} />
-      <Banner tone="accent" message={review.notice} />
-      <Box>
-        <Facts facts={[...review.facts, { label: 'You pay', value: formatNaira(order.amount_kobo) }]} />
-      </Box>
+      <OrderReview
+        {...review}
+        warnings={[review.notice, confirming.warning]}
+        facts={[
+          ...review.facts,
+          { label: 'You pay', value: formatNaira(order.amount_kobo) },
+          { label: 'Balance after', value: showsBalance && formatNaira(balanceAfterKobo) },
+        ]}
+      />
     </Sheet>
   );
 }

@@ -1,29 +1,123 @@
-import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
+import type { View } from 'react-native';
+import { Paper } from '@/components/receipt/paper';
+import { Timeline } from '@/components/receipt/timeline';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { Outcome, WhenLoaded } from '@/components/ui/states';
-import { STATUSES, statusLabel } from '@/constants/services';
+import { Facts } from '@/components/ui/facts';
+import { Box, Inline } from '@/components/ui/layout';
+import { Loading, Outcome, WhenLoaded } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { STATUSES } from '@/constants/services';
 import type { Transaction } from '@/domain/api/transactions';
-import { orderOutcome } from '@/domain/transactions';
-import { api } from '@/lib/api';
+import { formatCountdown, formatDay, formatTime } from '@/domain/dates';
+import { formatNaira } from '@/domain/money';
+import { isCredit, shortReference } from '@/domain/transactions';
+import { useReceipt } from '@/hooks/use-receipt';
+import { useSecondsUntil } from '@/hooks/use-seconds-until';
+import { useShareImage } from '@/hooks/use-share-image';
+import { copyText } from '@/lib/device/clipboard';
+import { orderClock } from '@/lib/orders';
+import { nextCheckMs } from '@/lib/orders/follow';
 import type { ScreenProps } from '../routes';
 import { Screen } from '../screen';
+import { receiptOf } from './receipts';
+
+function NextCheck({ order }: { order: Transaction }): ReactNode {
+  const at = nextCheckMs(Date.parse(order.created_at), orderClock.now());
+  const seconds = useSecondsUntil(at === null ? null : new Date(at).toISOString());
+  return (
+    <Text variant="small" color="secondary">
+      {at === null
+        ? 'Support is tracing this, and we keep checking.'
+        : `Next check in ${formatCountdown(seconds)}.`}{' '}
+      You can leave: we&apos;ll tell you the result.
+    </Text>
+  );
+}
+
+interface BodyProps {
+  transaction: Transaction;
+  paper: Ref<View>;
+  posing: boolean;
+  /** Drawn in place of the goods while we have only a copy without them. */
+  goodsMissing: ReactNode;
+}
+
+function ReceiptBody({ transaction, paper, posing, goodsMissing }: BodyProps): ReactNode {
+  const { id, type, status, amount_kobo, fee_kobo, created_at } = transaction;
+  const { title, sentence, facts, sentTo, Goods, Offers } = receiptOf(transaction);
+  const { icon, tone } = STATUSES[status];
+  const reference = shortReference(id);
+  const copyReference = posing ? undefined : () => copyText('Reference', reference);
+  return (
+    <>
+      <Paper ref={paper}>
+        <Outcome icon={icon} tone={tone} title={title} message={sentence} />
+        {Goods &&
+          status === 'success' &&
+          (goodsMissing || <Goods transaction={transaction} posing={posing} />)}
+        <Box>
+          <Facts
+            facts={[
+              ...facts,
+              { label: 'Amount', value: formatNaira(amount_kobo) },
+              { label: 'Fee', value: fee_kobo > 0 && formatNaira(fee_kobo) },
+              { label: 'Date', value: `${formatDay(created_at)} ${formatTime(created_at)}` },
+              { label: 'Reference', value: reference, onCopy: copyReference },
+            ]}
+          />
+        </Box>
+        {!isCredit(type) && (
+          <Timeline order={transaction} sentTo={sentTo}>
+            {status === 'pending' && !posing && <NextCheck order={transaction} />}
+          </Timeline>
+        )}
+        {posing && (
+          <Text variant="label" centered>
+            Airtime Wallet
+          </Text>
+        )}
+      </Paper>
+      {Offers && <Offers transaction={transaction} />}
+    </>
+  );
+}
 
 export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): ReactNode {
-  const { id } = route.params;
-  const receipt = useQuery({
-    queryKey: ['receipt', id],
-    queryFn: () => api.get<Transaction>(`/transactions/${id}`),
-  });
+  const { id, listed } = route.params;
+  const receipt = useReceipt(id, listed);
+  const { ref, posing, share } = useShareImage(`Receipt ${shortReference(id)}`);
+  const retry = { title: 'Retry', onPress: receipt.refetch };
+  const goodsMissing =
+    !receipt.isWhole &&
+    (receipt.error ? (
+      <Banner message="Codes aren't kept on this phone. Connect to see yours." action={retry} />
+    ) : (
+      <Loading />
+    ));
   return (
-    <Screen footer={<Button title="Done" onPress={navigation.goBack} />}>
+    <Screen
+      onBack={undefined}
+      footer={
+        <Inline>
+          {receipt.data && (
+            <Button
+              fill
+              kind="outline"
+              icon="share-social-outline"
+              title="Share"
+              busy={posing}
+              onPress={share}
+            />
+          )}
+          <Button fill title="Done" onPress={navigation.goBack} />
+        </Inline>
+      }
+    >
       <WhenLoaded query={receipt}>
         {(transaction) => (
-          <Outcome
-            {...STATUSES[transaction.status]}
-            title={statusLabel(transaction)}
-            message={orderOutcome(transaction)}
-          />
+          <ReceiptBody transaction={transaction} paper={ref} posing={posing} goodsMissing={goodsMissing} />
         )}
       </WhenLoaded>
     </Screen>

@@ -1,3 +1,4 @@
+import type { Transaction } from '@/domain/api/transactions';
 import type { OrderDraft } from '@/lib/orders/draft';
 import { AS_SHEET, type ScreenGroup } from '../routes';
 import { ConfirmScreen } from './confirm';
@@ -5,8 +6,10 @@ import { ReceiptScreen } from './receipt';
 
 declare module '../routes' {
   interface Routes {
-    Confirm: { draft: OrderDraft };
-    Receipt: { id: string };
+    /** `withdrawn` says that the draft's plan is known to be off sale. */
+    Confirm: { draft: OrderDraft; withdrawn?: boolean };
+    /** `listed` is the copy from a list, which shows at once and offline. */
+    Receipt: { id: string; listed?: Transaction };
   }
 }
 

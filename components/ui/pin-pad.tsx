@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, radii, space } from '@/constants/theme';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, radii, sizes, space } from '@/constants/theme';
 import { PIN_LENGTH, STAFF_NEVER_ASK } from '@/domain/credentials';
 import { Icon } from './icon';
 import { Inline, Stack } from './layout';
@@ -17,6 +17,9 @@ interface Props {
   onForgot?: () => void;
 }
 
+/** On a shorter screen the keys are as low as a thumb allows, to leave room for what is being paid. */
+const TALL_SCREEN = 760;
+
 /** Our own keys, so that no keyboard app sees or learns the PIN. */
 export function PinPad({ prompt, onComplete, error, busy, disabled, onForgot }: Props): ReactNode {
   // A ref, because a slow phone can deliver two presses before it draws again.
@@ -27,6 +30,7 @@ export function PinPad({ prompt, onComplete, error, busy, disabled, onForgot }: 
     setCount(typed.current.length);
     if (digits.length === PIN_LENGTH) onComplete(digits);
   };
+  const keyStyle = [styles.key, useWindowDimensions().height >= TALL_SCREEN && styles.tallKey];
   const isOff = busy || disabled;
   const key = (digit: string) => (
     <Tappable
@@ -34,7 +38,7 @@ export function PinPad({ prompt, onComplete, error, busy, disabled, onForgot }: 
       aria-label={digit}
       disabled={isOff}
       onPress={() => enter(typed.current + digit)}
-      style={styles.key}
+      style={keyStyle}
     >
       <Text variant="key">{digit}</Text>
     </Tappable>
@@ -67,25 +71,25 @@ export function PinPad({ prompt, onComplete, error, busy, disabled, onForgot }: 
       <View style={styles.keys}>
         {[...'123456789'].map(key)}
         {onForgot ? (
-          <Tappable disabled={busy} onPress={() => onForgot()} style={styles.key}>
+          <Tappable disabled={busy} onPress={() => onForgot()} style={keyStyle}>
             <Text variant="smallStrong" color="accent" centered>
               Forgot PIN
             </Text>
           </Tappable>
         ) : (
-          <View style={styles.key} />
+          <View style={keyStyle} />
         )}
         {key('0')}
         <Tappable
           aria-label="Delete"
           disabled={isOff}
           onPress={() => enter(typed.current.slice(0, -1))}
-          style={styles.key}
+          style={keyStyle}
         >
           <Icon name="backspace-outline" size={24} />
         </Tappable>
       </View>
-      <Text variant="small" color="muted" centered style={styles.warning}>
+      <Text variant="small" color="muted" centered maxFontSizeMultiplier={1.3} style={styles.warning}>
         {STAFF_NEVER_ASK}
       </Text>
     </Stack>
@@ -97,6 +101,7 @@ const styles = StyleSheet.create({
   dot: { width: 14, height: 14, borderRadius: radii.round, borderWidth: 1.5, borderColor: colors.muted },
   filled: { backgroundColor: colors.accent, borderColor: colors.accent },
   keys: { flexDirection: 'row', flexWrap: 'wrap' },
-  key: { width: '33.33%', minHeight: 48, alignItems: 'center' },
+  key: { width: '33.33%', alignItems: 'center' },
+  tallKey: { minHeight: sizes.control },
   warning: { fontSize: 12 },
 });

@@ -1,12 +1,24 @@
 import { z } from 'zod';
 import { Instant, Kobo } from './fields';
 import { FundingSummary } from './funding';
-import { PlanTrouble } from './plans';
+import { Plan, PlanTrouble } from './plans';
 import { Profile } from './profile';
 import { Transaction } from './transactions';
 
 export const Wallet = z.object({ balance_kobo: Kobo, hold_kobo: Kobo, waiting_kobo: Kobo });
 export type Wallet = z.infer<typeof Wallet>;
+
+/** A number that the user buys data for, with the plan that it last got. */
+export const Regular = z.object({
+  phone: z.string(),
+  nickname: z.string().nullable(),
+  /** At today's price, or as it was bought if it is no longer on sale. */
+  plan: Plan,
+  on_sale: z.boolean(),
+  /** An estimate from the plan's validity, where that is known. */
+  ends_at: Instant.nullable(),
+});
+export type Regular = z.infer<typeof Regular>;
 
 /** All that the app shows on opening, in one request. */
 export const Home = z.object({
@@ -18,6 +30,7 @@ export const Home = z.object({
   wallet: Wallet,
   funding: FundingSummary,
   recent: z.array(Transaction),
+  buy_again: z.array(Regular),
   troubles: z.array(PlanTrouble),
 });
 export type Home = z.infer<typeof Home>;

@@ -6,6 +6,7 @@ import { fundingSummary } from '../funding/summary';
 import { identifyCaller, type Caller } from '../http/caller';
 import { route } from '../http/route';
 import { planTroubles } from '../plans/trouble';
+import { regularsOf } from '../purchases/buy-again';
 import type { Subject } from '../subject';
 import { historyPage } from '../transactions/history';
 import { dismissWatchers, waitForChange, wakeWatchers } from './watch';
@@ -24,9 +25,10 @@ const serverFacts = (ctx: Context) => ({
 });
 
 async function homeOf(ctx: Context, caller: Caller): Promise<Home> {
-  const [funding, recent, troubles] = await Promise.all([
+  const [funding, recent, buy_again, troubles] = await Promise.all([
     fundingSummary(ctx, caller.id),
     historyPage(ctx, caller.id, {}, RECENT),
+    regularsOf(ctx, caller.id),
     planTroubles(ctx),
   ]);
   return {
@@ -36,6 +38,7 @@ async function homeOf(ctx: Context, caller: Caller): Promise<Home> {
     wallet: toWallet(caller),
     funding,
     recent: recent.items,
+    buy_again,
     troubles,
   };
 }

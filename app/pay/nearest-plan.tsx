@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Stack } from '@/components/ui/layout';
+import { Row } from '@/components/ui/row';
+import { WhenLoaded } from '@/components/ui/states';
+import { Text } from '@/components/ui/text';
+import { formatNaira } from '@/domain/money';
+import { nearestPlan } from '@/domain/nearest-plan';
+import { FAMILY_NAMES, planTitle, restrictionLabel } from '@/domain/plan-words';
+import type { OrderDraft } from '@/lib/orders/draft';
+import { plansQueryOf, termsOf, withPlan } from '@/lib/orders/plan-orders';
+
+/** Offers the plan most like one that was withdrawn or failed. */
+export function NearestPlan({
+  draft,
+  onPick,
+}: {
+  draft: OrderDraft;
+  onPick: (next: OrderDraft) => void;
+}): ReactNode {
+  const plans = useQuery(plansQueryOf(draft));
+  return (
+    <WhenLoaded query={plans}>
+      {(list) => {
+        const plan = nearestPlan(termsOf(draft), list);
+        if (!plan) return <Text color="secondary">There is no other plan like it right now.</Text>;
+        const next = withPlan(draft, plan);
+        return (
+          <Stack gap="sm">
+            <Text variant="label">Nearest other plan</Text>
+            <Row
+              title={`Try ${planTitle(plan)}`}
+              subtitle={restrictionLabel(plan) ?? (plan.family ? FAMILY_NAMES[plan.family] : undefined)}
+              value={formatNaira(next.order.amount_kobo)}
+              valueColor="accent"
+              onPress={() => onPick(next)}
+            />
+          </Stack>
+        );
+      }}
+    </WhenLoaded>
+  );
+}

@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Question } from '@/components/pay/question';
+import { Button } from '@/components/ui/button';
+import { Facts } from '@/components/ui/facts';
+import { formatCountdown, formatMoment } from '@/domain/dates';
+import { formatNaira } from '@/domain/money';
+import { planTitle } from '@/domain/plan-words';
+import { useAction } from '@/hooks/use-action';
+import type { Confirming } from '@/hooks/use-confirm';
+import { orderDesk, useOrderNotes } from '@/lib/orders';
+import type { OrderDraft } from '@/lib/orders/draft';
+import { checkOrders } from '@/lib/orders/follow';
+import type { Obstacle } from '@/lib/orders/obstacle';
+import { serverNow } from '@/lib/server-facts';
+import { NearestPlan } from './nearest-plan';
+
+function terms({ plan, order, review }: OrderDraft): string {
+  const name = plan ? planTitle(plan) : review.facts[0]?.value;
+  return [name, formatNaira(order.amount_kobo)].filter(Boolean).join(' · ');
+}
+
+interface Props {
+  obstacle: Obstacle;
+  confirming: Confirming;
+  onShowReceipt: (id: string) => void;
+}
+
+export function ObstacleQuestion({ obstacle, confirming, onShowReceipt }: Props): ReactNode {
+  const navigation = useNavigation();
+  const check = useAction(() => checkOrders(orderDesk, useOrderNotes));
+  switch (obstacle.kind) {
+    case 'unanswered':
+      return (
+        <Question
+          title="Checking your last order"
+          message="We got no answer, so it may have gone through. You won't pay twice: we'll tell you as soon as we know."
+        >
+          <Button kind="outline" title="Check again" busy={check.busy} onPress={check.run} />
+        </Question>
+      );
+    case 'repeat': {
+      const { id, status, created_at } = obstacle.earlier;
+      const state = status === 'pending' ? 'is still pending' : 'went through';
+      return (
+        <Question
+          title="Pay for this again?"
+          message={`The same order ${state} (${formatMoment(created_at, serverNow())}).`}
+        >
+          <Button title="See that order" onPress={() => onShowReceipt(id)} />
+          <Button kind="outline" title="Yes, pay again" onPress={confirming.allowRepeat} />
+        </Question>
+      );
+    }
+    case 'changed':
+      return (
+        <Question title="This plan has changed" message="Nothing was taken.">
+          <Facts
+            facts={[
+              { label: 'Was', value: terms(confirming.draft) },
+              { label: 'Now', value: terms(obstacle.next) },
+            ]}
+          />
+          <Button
+            title={`Continue at ${formatNaira(obstacle.next.order.amount_kobo)}`}
+            onPress={() => confirming.switchTo(obstacle.next)}
+          />
+        </Question>
+      );
+    case 'withdrawn':
+      return (
+        <Question title="This plan is no longer sold" message="Nothing was taken.">
+          <NearestPlan draft={confirming.draft} onPick={confirming.switchTo} />
+        </Question>
+      );
+    case 'locked':
+      return (
+        <Question
+          title="Payments are locked"
+          message={`Too many wrong PINs. Try again in ${formatCountdown(obstacle.secondsLeft)}.`}
+        />
+      );
+    case 'limit':
+      return (
+        <Question
+          title="Over your daily limit"
+          message={`You have ${formatNaira(obstacle.leftKobo)} left today.`}
+        />
+      );
+    case 'short': {
+      const { shortfallKobo } = obstacle;
+      return (
+        <Question
+          title={`You need ${formatNaira(shortfallKobo)} more`}
+          message="We'll keep this order, and bring you back to it when the money lands."
+        >
+          <Button
+            icon="add"
+            title="Add money"
+            onPress={() => navigation.navigate('FundWallet', { shortfallKobo })}
+          />
+        </Question>
+      );
+    }
+  }
+}

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { Linking } from 'react-native';
+import { Banner } from '@/components/ui/banner';
+import { Box } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { Toggle } from '@/components/ui/toggle';
+import type { Transaction } from '@/domain/api/transactions';
+import { formatDay, formatMoment } from '@/domain/dates';
+import { formatNaira } from '@/domain/money';
+import { formatPhone } from '@/domain/phone';
+import { planEndsAt } from '@/domain/plan-ending';
+import { planAsBought } from '@/domain/plan-as-bought';
+import { formatDataSize, planTitle, restrictionLabel } from '@/domain/plan-words';
+import { useAction } from '@/hooks/use-action';
+import { dataDraft } from '@/lib/orders/data-draft';
+import {
+  cancelPlanReminder,
+  reminderTime,
+  setPlanReminder,
+  usePlanReminders,
+} from '@/lib/orders/plan-reminders';
+import { serverNow } from '@/lib/server-facts';
+import { NearestPlan } from '../nearest-plan';
+import type { ReceiptKind } from './kind';
+
+const DATA_BALANCE_CODE = '*323#';
+
+const wasUndelivered = ({ timeline }: Transaction) => timeline.some(({ status }) => status === 'failed');
+
+export function PlanReminder({ transaction }: { transaction: Transaction }): ReactNode {
+  const phone = transaction.details.phone as string;
+  const isSet = usePlanReminders((state) => state.orderOf[phone] === transaction.id);
+  const [denied, setDenied] = useState(false);
+  const at = reminderTime(transaction);
+  const change = useAction(async (wanted: boolean) => {
+    if (wanted && at) setDenied((await setPlanReminder(transaction, at)) === 'denied');
+    else await cancelPlanReminder(phone);
+  });
+  if (!at) return null;
+  return (
+    <>
+      <Box gap="xs">
+        <Toggle label="Remind me before it ends" value={isSet} onChange={change.run} />
+        {isSet && (
+          <Text variant="small" color="secondary">
+            {formatMoment(at, serverNow())}, on this phone, even with no data.
+          </Text>
+        )}
+      </Box>
+      <Banner
+        message={denied && 'Notifications are off for Airtime Wallet. Allow them to get this reminder.'}
+        action={{ title: 'Settings', onPress: () => void Linking.openSettings() }}
+      />
+      <Banner tone="error" message={change.error && "Couldn't change the reminder. Try again."} />
+    </>
+  );
+}
+
+function Offers({ transaction }: { transaction: Transaction }): ReactNode {
+  const navigation = useNavigation();
+  if (!wasUndelivered(transaction)) return <PlanReminder transaction={transaction} />;
+  const plan = planAsBought(transaction);
+  return (
+    <NearestPlan
+      draft={{ ...dataDraft(plan, { phone: transaction.details.phone as string }), plan }}
+      onPick={(draft) => navigation.navigate('Confirm', { draft })}
+    />
+  );
+}
+
+export const dataReceipt: ReceiptKind = {
+  title: (order) => {
+    if (wasUndelivered(order)) return 'Not delivered';
+    return order.status === 'success' ? 'Data delivered' : undefined;
+  },
+  sentence: ({ status, amount_kobo, details: { data_mb, title, phone } }) => {
+    const amount = formatNaira(amount_kobo);
+    if (status === 'success')
+      return `${data_mb ? formatDataSize(data_mb) : title} is on ${formatPhone(phone as string)}.`;
+    return status === 'pending'
+      ? `${amount} is held until we know the result.`
+      : `${amount} is back in your wallet.`;
+  },
+  facts: (order) => {
+    const plan = planAsBought(order);
+    const isDelivered = order.status === 'success';
+    const endsAt = isDelivered && planEndsAt(order.updated_at, plan.validity_days);
+    return [
+      { label: 'Number', value: !isDelivered && formatPhone(order.details.phone as string) },
+      { label: 'Plan', value: `${plan.network_or_country} ${planTitle(plan)}` },
+      { label: 'Works', value: restrictionLabel(plan) },
+      { label: 'Ends about', value: endsAt && formatDay(endsAt) },
+      { label: 'Check data', value: order.status !== 'refunded' && DATA_BALANCE_CODE },
+    ];
+  },
+  Offers,
+};

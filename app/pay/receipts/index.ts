@@ -1,0 +1,37 @@
+import { SERVICES, statusLabel } from '@/constants/services';
+import type { Transaction } from '@/domain/api/transactions';
+import { formatNaira } from '@/domain/money';
+import { isCredit, orderOutcome, type TransactionType } from '@/domain/transactions';
+import { dataReceipt } from './data';
+import type { ReceiptKind } from './kind';
+import { refundReceipt } from './refund';
+import { transferReceipt } from './transfer';
+
+/** A new type of receipt is one file beside this and one line here. */
+const KINDS: Partial<Record<TransactionType, ReceiptKind>> = {
+  data: dataReceipt,
+  fund_transfer: transferReceipt,
+  refund: refundReceipt,
+};
+
+function plainSentence(transaction: Transaction): string {
+  if (!isCredit(transaction.type)) return orderOutcome(transaction);
+  const amount = formatNaira(transaction.amount_kobo);
+  if (transaction.status === 'success') return `${amount} was paid into your wallet.`;
+  return transaction.status === 'pending'
+    ? `${amount} is not in your balance yet.`
+    : `${amount} is not in your wallet.`;
+}
+
+export function receiptOf(transaction: Transaction) {
+  const { type, details } = transaction;
+  const { title, sentence, facts, sentTo, Goods, Offers } = KINDS[type] ?? {};
+  return {
+    title: title?.(transaction) ?? statusLabel(transaction),
+    sentence: sentence?.(transaction) ?? plainSentence(transaction),
+    facts: facts?.(transaction) ?? [{ label: SERVICES[type].label, value: details.title }],
+    sentTo: sentTo?.(transaction) ?? details.network ?? details.bank_name ?? 'the provider',
+    Goods,
+    Offers,
+  };
+}

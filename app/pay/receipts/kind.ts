@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+import type { Fact } from '@/components/ui/facts';
+import type { Transaction } from '@/domain/api/transactions';
+
+export interface ReceiptPartProps {
+  transaction: Transaction;
+  /** True while the receipt is drawn for sharing, when a part leaves out its buttons. */
+  posing: boolean;
+}
+
+/** What is particular to one type of transaction on its receipt. Whatever is left out, or undefined, is worded plainly. */
+export interface ReceiptKind {
+  title?(transaction: Transaction): string | undefined;
+  /** What happened to the money. */
+  sentence?(transaction: Transaction): string | undefined;
+  /** Above the amount, date and reference. */
+  facts?(transaction: Transaction): Fact[];
+  /** Who an order goes to, in its timeline. */
+  sentTo?(transaction: Transaction): string | undefined;
+  /** What was delivered, such as a token. It is part of the shared picture, and needs a connection. */
+  Goods?: ComponentType<ReceiptPartProps>;
+  /** What the user might do next. It stays out of the shared picture. */
+  Offers?: ComponentType<{ transaction: Transaction }>;
+}

@@ -1,0 +1,16 @@
+import { formatNaira } from '@/domain/money';
+import type { ReceiptKind } from './kind';
+
+export const transferReceipt: ReceiptKind = {
+  title: ({ status }) => (status === 'success' ? 'Money received' : undefined),
+  facts: ({ amount_kobo, details: { sender_name, sender_bank, session_id, expected_kobo, late } }) => [
+    { label: 'From', value: sender_name },
+    { label: 'Bank', value: sender_bank },
+    { label: 'Session ID', value: session_id },
+    { label: 'Arrived', value: late && 'After the account expired' },
+    {
+      label: 'Expected',
+      value: !!expected_kobo && expected_kobo !== amount_kobo && formatNaira(expected_kobo),
+    },
+  ],
+};

@@ -1,0 +1,98 @@
+import { useEffect, useRef, useState } from 'react';
+import type { Plan } from '@/domain/api/plans';
+import { orderOutcome } from '@/domain/transactions';
+import { isRefusal } from '@/lib/api/errors';
+import { useConnection } from '@/lib/connection';
+import { catchUp } from '@/lib/home';
+import { orderClock, orderDesk, useOrderNotes } from '@/lib/orders';
+import type { OrderDraft } from '@/lib/orders/draft';
+import { obstacleOf, type PlanNews } from '@/lib/orders/obstacle';
+import { planOf, plansQueryOf, troubleWarning, withPlan } from '@/lib/orders/plan-orders';
+import { queryClient } from '@/lib/queries';
+import { showToast } from '@/lib/toast';
+import { useAction } from './use-action';
+import { useHome, useLiveHome } from './use-home';
+import { useSecondsUntil } from './use-seconds-until';
+
+/** These show that our copy of the wallet is behind. A fresh one turns each into an obstacle. */
+const WALLET_REFUSALS = ['insufficient_funds', 'tier_limit', 'pin_locked'];
+const WALLET_OBSTACLES = ['short', 'limit', 'locked'];
+
+const placedWith = (key: string) =>
+  useOrderNotes.getState().placed.find((order) => order.idempotency_key === key);
+
+/** One order, from its review until it has a transaction. */
+export function useConfirm(first: OrderDraft, withdrawn = false) {
+  const [key] = useState(() => orderDesk.keyFor(first));
+  const [draft, setDraft] = useState<OrderDraft>(() => ({ ...first, plan: planOf(first) }));
+  const [planNews, setPlanNews] = useState<PlanNews | null>(withdrawn ? { kind: 'withdrawn' } : null);
+  const [wantsRepeat, setWantsRepeat] = useState(false);
+  const isOpen = useRef(true);
+  const notes = useOrderNotes();
+  const home = useHome();
+  const offline = useConnection((state) => state.offline);
+  const lockSeconds = useSecondsUntil(home.profile.pin_locked_until);
+
+  useEffect(() => {
+    isOpen.current = true;
+    orderDesk.keepOpen(key, draft);
+    return () => {
+      isOpen.current = false;
+      orderDesk.close(key);
+    };
+  }, [key, draft]);
+
+  const payment = useAction(async (pin: string) => {
+    try {
+      await orderDesk.pay(key, draft, pin);
+      const placed = placedWith(key);
+      if (placed && !isOpen.current) showToast(orderOutcome(placed));
+    } catch (error) {
+      if (!isOpen.current) return showToast((error as Error).message);
+      if (isRefusal(error) && WALLET_REFUSALS.includes(error.code)) await catchUp();
+      if (!isRefusal(error, 'plan_changed')) throw error;
+      const plan = error.body.plan as Plan | null;
+      setPlanNews(plan ? { kind: 'changed', next: withPlan(draft, plan) } : { kind: 'withdrawn' });
+      void queryClient.invalidateQueries({ queryKey: plansQueryOf(draft).queryKey });
+      void catchUp();
+    }
+  });
+
+  const placed = notes.placed.find((order) => order.idempotency_key === key);
+  const attempt = notes.attempts.find((one) => one.key === key);
+  const busy = payment.busy || attempt?.state === 'sending' || placed !== undefined;
+  const situation = { home, notes, planNews, lockSeconds, wantsRepeat };
+  const obstacle = busy ? null : obstacleOf({ ...situation, order: draft.order, nowMs: orderClock.now() });
+
+  const awaitsWallet = WALLET_OBSTACLES.includes(obstacle?.kind ?? '');
+  useLiveHome(awaitsWallet);
+  const { error, clearError } = payment;
+  // An obstacle says it better, and the refusal must not return once the obstacle has gone.
+  if (awaitsWallet && error) clearError();
+  // A new day restores the limit without changing the wallet, so the long poll wouldn't tell us.
+  const isOverLimit = obstacle?.kind === 'limit';
+  useEffect(() => void (isOverLimit && catchUp()), [isOverLimit]);
+
+  return {
+    draft,
+    placed,
+    obstacle,
+    busy,
+    offline,
+    balanceAfterKobo: home.wallet.balance_kobo - draft.order.amount_kobo,
+    warning: troubleWarning(draft, home.troubles),
+    error:
+      error?.message ??
+      (attempt?.state === 'missing'
+        ? "This order hasn't reached us. Enter your PIN to send it again."
+        : undefined),
+    pay: payment.run,
+    allowRepeat: () => setWantsRepeat(true),
+    switchTo: (next: OrderDraft) => {
+      setDraft(next);
+      setPlanNews(null);
+      setWantsRepeat(wantsRepeat && planNews?.kind === 'changed');
+    },
+  };
+}
+export type Confirming = ReturnType<typeof useConfirm>;

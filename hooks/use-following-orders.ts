@@ -1,0 +1,30 @@
+import { useEffect } from 'react';
+import { useConnection } from '@/lib/connection';
+import { useForeground } from '@/lib/device/foreground';
+import { useHomeStore } from '@/lib/home';
+import { orderClock, orderDesk, useOrderNotes } from '@/lib/orders';
+import { checkOrders, followOrders } from '@/lib/orders/follow';
+import { useSession } from '@/lib/session/store';
+
+/** Follows unsettled orders on every screen, while the app is in front. */
+export function useFollowingOrders(): void {
+  const userId = useSession((state) => state.session?.user_id);
+  const inFront = useForeground();
+  useEffect(() => {
+    if (!userId || !inFront) return;
+    const check = () => void checkOrders(orderDesk, useOrderNotes);
+    const stops = [
+      followOrders(orderDesk, useOrderNotes, orderClock),
+      useConnection.subscribe((now, before) => before.offline && !now.offline && check()),
+      useHomeStore.subscribe(({ home }, before) => {
+        if (!home) return;
+        home.recent.forEach(orderDesk.observe);
+        const isOutOfSight = useOrderNotes
+          .getState()
+          .placed.some(({ id, status }) => status === 'pending' && !home.recent.some((one) => one.id === id));
+        if (isOutOfSight && home.version !== before.home?.version) check();
+      }),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [userId, inFront]);
+}

@@ -1,0 +1,34 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { Transaction } from '@/domain/api/transactions';
+import { orderDesk, receiptQuery, useOrderNotes, useReceiptInView } from '@/lib/orders';
+import { isFurtherOn } from '@/lib/orders/notes';
+import { useHome, useLiveHome } from './use-home';
+
+/** The latest that we know of a transaction. Copies on the phone serve at once and offline, but hold no goods. */
+export function useReceipt(id: string, listed?: Transaction) {
+  const { data: fetched, error, refetch } = useQuery(receiptQuery(id));
+  const { placed, unread } = useOrderNotes();
+  const copies = [fetched, ...placed, ...useHome().recent, listed].filter((copy) => copy?.id === id);
+  const data = (copies as Transaction[]).reduce<Transaction | undefined>(
+    (best, copy) => (!best || isFurtherOn(copy, best) ? copy : best),
+    undefined,
+  );
+  useLiveHome(data?.status === 'pending');
+
+  const isBehind = fetched !== undefined && data !== fetched;
+  useEffect(() => void (isBehind && refetch()), [isBehind, refetch]);
+  useEffect(() => fetched && orderDesk.observe(fetched), [fetched]);
+
+  const isFocused = useIsFocused();
+  const isUnread = unread.includes(id);
+  useEffect(() => {
+    if (!isFocused) return;
+    if (isUnread) orderDesk.markRead(id);
+    useReceiptInView.setState(id, true);
+    return () => useReceiptInView.setState(null, true);
+  }, [id, isFocused, isUnread]);
+
+  return { data, error, refetch, isWhole: data === fetched };
+}

@@ -1,0 +1,54 @@
+import { queryOptions } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import type { Transaction } from '@/domain/api/transactions';
+import { orderOutcome } from '@/domain/transactions';
+import { api } from '../api';
+import { saveBeneficiary } from '../beneficiaries';
+import { queryClient } from '../queries';
+import { serverNow } from '../server-facts';
+import { useSession } from '../session/store';
+import { storedState } from '../stored';
+import { showToast } from '../toast';
+import { createOrderDesk } from './desk';
+import type { Clock } from './follow';
+import { NO_NOTES } from './notes';
+
+export const useOrderNotes = storedState('user', 'orders', NO_NOTES);
+
+/** The id of the receipt on screen, whose result needs no toast. */
+export const useReceiptInView = create<string | null>(() => null);
+
+/** Fresh for long enough that a receipt is drawn from the purchase's own reply. */
+export const receiptQuery = (id: string) =>
+  queryOptions({
+    queryKey: ['receipt', id],
+    queryFn: () => api.get<Transaction>(`/transactions/${id}`),
+    staleTime: 10_000,
+  });
+
+export const orderClock: Clock = {
+  now: () => serverNow().getTime(),
+  after: (ms, work) => {
+    const timer = setTimeout(work, ms);
+    return () => clearTimeout(timer);
+  },
+};
+
+export const orderDesk = createOrderDesk({
+  store: useOrderNotes,
+  api,
+  now: orderClock.now,
+  newKey: randomUUID,
+  userId: () => useSession.getState().session?.user_id,
+  onPlaced: ({ save }) => {
+    if (save) saveBeneficiary(save).catch(() => showToast("We couldn't save this for next time."));
+  },
+  onReceipt: (receipt) => queryClient.setQueryData(receiptQuery(receipt.id).queryKey, receipt),
+  onLateResult: (transaction) => {
+    const isOnScreen =
+      useReceiptInView.getState() === transaction.id ||
+      useOrderNotes.getState().open?.key === transaction.idempotency_key;
+    if (!isOnScreen) showToast(orderOutcome(transaction));
+  },
+});

@@ -1,0 +1,63 @@
+import { sql } from 'kysely';
+import type { Regular } from '@/domain/api/home';
+import type { Plan } from '@/domain/api/plans';
+import { planAsBought } from '@/domain/plan-as-bought';
+import { planEndsAt } from '@/domain/plan-ending';
+import type { Context } from '../context';
+import { Refusal } from '../http/refusal';
+import type { TransactionRow } from '../ledger/records';
+import { unchangedPlan } from '../plans/catalogue';
+
+const ORDERS_READ = 200;
+const MOST_NUMBERS = 20;
+/** Someone whose plan ended longer ago than this no longer comes first. */
+const LAPSED_MS = 7 * 86_400_000;
+
+type LastOrder = Pick<TransactionRow, 'details' | 'amount_kobo' | 'updated_at'> & {
+  recipient: string;
+  nickname: string | null;
+};
+
+async function planToday(ctx: Context, bought: Plan): Promise<Plan | null> {
+  try {
+    return (await unchangedPlan(ctx, { ...bought, operator: bought.network_or_country })).plan;
+  } catch (error) {
+    if (error instanceof Refusal) return error.facts.plan as Plan | null;
+    throw error;
+  }
+}
+
+async function toRegular(ctx: Context, order: LastOrder): Promise<Regular> {
+  const bought = planAsBought(order);
+  const today = await planToday(ctx, bought);
+  return {
+    phone: order.recipient,
+    nickname: order.nickname || null,
+    plan: today ?? bought,
+    on_sale: today !== null,
+    ends_at: planEndsAt(order.updated_at, bought.validity_days)?.toISOString() ?? null,
+  };
+}
+
+/** The numbers that a user buys data for, soonest ending first. Bounded, however long their history. */
+export async function regularsOf(ctx: Context, userId: string): Promise<Regular[]> {
+  const { rows } = await sql<LastOrder>`
+    with recent as (
+      select seq, recipient, details, amount_kobo, updated_at from transactions
+      where user_id = ${userId} and type = 'data' and status = 'success'
+      order by seq desc limit ${sql.lit(ORDERS_READ)}
+    ), latest as (
+      select * from (select distinct on (recipient) * from recent order by recipient, seq desc) each_number
+      order by seq desc limit ${sql.lit(MOST_NUMBERS)}
+    )
+    select recipient, details, amount_kobo, updated_at,
+      (select label from beneficiaries
+        where user_id = ${userId} and kind = 'phone' and value = recipient limit 1) as nickname
+    from latest order by seq desc`.execute(ctx.db);
+
+  const lapsedBefore = ctx.clock.now().getTime() - LAPSED_MS;
+  const urgency = ({ ends_at }: Regular) =>
+    ends_at && Date.parse(ends_at) > lapsedBefore ? Date.parse(ends_at) : Number.MAX_SAFE_INTEGER;
+  const regulars = await Promise.all(rows.map((order) => toRegular(ctx, order)));
+  return regulars.sort((one, other) => urgency(one) - urgency(other));
+}

@@ -1,0 +1,98 @@
+import assert from 'node:assert/strict';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { appForFile } from '../support/browser';
+import { buyAgain, regularBuyer, settleLast } from '../support/paying';
+import { PIN } from '../support/wallet';
+
+const DATA_DIR = mkdtempSync(join(tmpdir(), 'bad-networks-'));
+process.on('exit', () => rmSync(DATA_DIR, { recursive: true, force: true }));
+const { wallet, browserTest } = appForFile({ DATA_DIR });
+
+const LOOKUPS = /\/transactions\?idempotency_key/;
+
+browserTest(
+  'after a lost reply and a killed app, the first order shows and a second needs a yes',
+  async (open) => {
+    const user = await regularBuyer(wallet);
+    const phone = await open(user);
+    await phone.page.route('**/purchases', (route) => route.fetch().then(() => route.abort()));
+    await phone.page.route(LOOKUPS, (route) => route.abort());
+    await buyAgain(phone);
+    await phone.page.route(/\/home/, (route) => route.abort());
+    await phone.enterPin();
+    await phone.sees('Checking your last order');
+    await phone.shot('unanswered');
+    assert.doesNotMatch(
+      await phone.page.evaluate('JSON.stringify(localStorage)'),
+      new RegExp(`"${PIN}\\\\"`),
+    );
+
+    await phone.page.goto('about:blank');
+    await phone.page.unrouteAll();
+    await phone.page.goto(wallet.url);
+    await phone.sees('Data delivered');
+    await phone.tap('Done');
+    await buyAgain(phone);
+    await phone.sees('Pay for this again?');
+    assert.equal(await user.balance(), 55_000);
+  },
+);
+
+browserTest('an order that never arrived is not sent by itself, and a retry keeps its key', async (open) => {
+  const user = await regularBuyer(wallet);
+  const phone = await open(user);
+  const keys = [];
+  await phone.page.route('**/purchases', (route) =>
+    keys.push(route.request().headers()['idempotency-key']) === 1 ? route.abort() : route.continue(),
+  );
+  await buyAgain(phone);
+  await phone.enterPin();
+  await phone.sees(/This order hasn't reached us/);
+  await phone.tap('Close');
+  await phone.sees(/Nothing was taken/);
+  await phone.reopen();
+  await phone.sees(/hasn't reached us\. Nothing was taken/);
+  await phone.shot('missing');
+  assert.equal(keys.length, 1);
+  await phone.tap('Try again');
+  await phone.enterPin();
+  await phone.sees('Data delivered');
+  assert.deepEqual(keys, [keys[0], keys[0]]);
+});
+
+browserTest('a pending order survives a restarted server', async (open) => {
+  const user = await regularBuyer(wallet);
+  await wallet.switches({ purchase: 'timeout' });
+  const phone = await open(user);
+  await buyAgain(phone);
+  await phone.enterPin();
+  await phone.sees('Waiting for the result');
+  await wallet.restart(() => phone.sees(/You are offline/));
+  await settleLast(wallet, user, 'failed');
+  await phone.sees('₦450.00 is back in your wallet.');
+  assert.equal(await user.balance(), 100_000);
+});
+
+browserTest('offline, paying is disabled, and the wallet and a receipt show from the cache', async (open) => {
+  const phone = await open(await regularBuyer(wallet));
+  await phone.sees('Buy again');
+  await phone.page.route(/\/(home|transactions|plans|health)/, (route) => route.abort());
+  await phone.reopen();
+  await phone.sees(/Dial \*312#/);
+  await phone.sees('₦1,000.00');
+  await phone.sees('Recent · offline');
+  await phone.tap(/Delivered/);
+  await phone.sees('Data delivered');
+  await phone.tap('Done');
+  await buyAgain(phone);
+  await phone.sees('Connect to pay');
+  await phone.shot('offline');
+  assert.ok(await phone.control('5').isDisabled());
+
+  await phone.page.unrouteAll();
+  await phone.tap('Retry');
+  await phone.enterPin();
+  await phone.sees('Data delivered');
+});
