@@ -1,12 +1,10 @@
 import { sql } from 'kysely';
 import type { Regular } from '@/domain/api/home';
-import type { Plan } from '@/domain/api/plans';
 import { planAsBought } from '@/domain/plan-as-bought';
 import { planEndsAt } from '@/domain/plan-ending';
 import type { Context } from '../context';
-import { Refusal } from '../http/refusal';
 import type { TransactionRow } from '../ledger/records';
-import { unchangedPlan } from '../plans/catalogue';
+import { listPlans } from '../plans/catalogue';
 
 const ORDERS_READ = 200;
 const MOST_NUMBERS = 20;
@@ -18,28 +16,21 @@ type LastOrder = Pick<TransactionRow, 'details' | 'amount_kobo' | 'updated_at'> 
   nickname: string | null;
 };
 
-async function planToday(ctx: Context, bought: Plan): Promise<Plan | null> {
-  try {
-    return (await unchangedPlan(ctx, { ...bought, operator: bought.network_or_country })).plan;
-  } catch (error) {
-    if (error instanceof Refusal) return error.facts.plan as Plan | null;
-    throw error;
-  }
-}
-
 async function toRegular(ctx: Context, order: LastOrder): Promise<Regular> {
   const bought = planAsBought(order);
-  const today = await planToday(ctx, bought);
+  const today = (await listPlans(ctx, 'data', bought.network_or_country)).find(
+    ({ code }) => code === bought.code,
+  );
   return {
     phone: order.recipient,
     nickname: order.nickname || null,
     plan: today ?? bought,
-    on_sale: today !== null,
+    on_sale: today !== undefined,
     ends_at: planEndsAt(order.updated_at, bought.validity_days)?.toISOString() ?? null,
   };
 }
 
-/** The numbers that a user buys data for, soonest ending first. Bounded, however long their history. */
+/** The numbers that a user buys data for, soonest ending first. One query, bounded however long their history. */
 export async function regularsOf(ctx: Context, userId: string): Promise<Regular[]> {
   const { rows } = await sql<LastOrder>`
     with recent as (

@@ -226,3 +226,19 @@ browserTest('a warning shows before paying, with the number, price and pad all i
   assert.ok((await top('Balance after')) + 20 <= (await top('Enter your PIN')));
   assert.ok((await top(/Staff never ask/)) < 640);
 });
+
+browserTest(
+  'adding money shows the shortfall with the account, and returns to the sheet when it lands',
+  async (open) => {
+    const user = await regularBuyer(wallet, 15_000);
+    const phone = await open(user);
+    await buyAgain(phone);
+    await phone.tap('Add money');
+    await phone.sees(/Add ₦300\.00 to finish/);
+    await user.fund(50_000);
+    await phone.lacks(/to finish your purchase/);
+    await phone.enterPin();
+    await phone.sees('Data delivered');
+    assert.equal(await user.balance(), 20_000);
+  },
+);

@@ -1,0 +1,72 @@
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { shareAsync } from 'expo-sharing';
+import { captureRef } from 'react-native-view-shot';
+import { PlanReminder } from '@/app/pay/receipts/data';
+import { shareImage } from '@/lib/device/share-image';
+import { useSession } from '@/lib/session/store';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
+jest.mock('@/components/ui/icon', () => ({ Icon: () => null }));
+jest.mock('@/app/pay/nearest-plan', () => ({}));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+}));
+
+const PHONE = '+2348030000001';
+const delivered = (at = new Date()) => ({
+  id: 'order-1',
+  status: 'success',
+  updated_at: at.toISOString(),
+  details: { title: '1GB 30 days', phone: PHONE, validity_days: 30 },
+});
+
+test('a reminder explains a denial, is set a day before the end, and can be cancelled', async () => {
+  render(<PlanReminder transaction={delivered()} />);
+  Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false });
+  fireEvent.press(screen.getByRole('switch'));
+  await screen.findByText(/Notifications are off/);
+  expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+
+  Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
+  fireEvent.press(screen.getByRole('switch'));
+  await waitFor(() => expect(screen.queryByText(/Notifications are off/)).toBeNull());
+  const [{ trigger, content }] = Notifications.scheduleNotificationAsync.mock.lastCall;
+  expect(Math.round(trigger.seconds / 3600)).toBe(29 * 24);
+  expect(content.body).toContain('0803 000 0001');
+
+  fireEvent.press(screen.getByRole('switch', { checked: true }));
+  await screen.findByRole('switch', { checked: false });
+  expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(PHONE);
+}, 60_000);
+
+test('no reminder is offered for a plan that has ended', () => {
+  render(<PlanReminder transaction={delivered(new Date(0))} />);
+  expect(screen.queryByRole('switch')).toBeNull();
+});
+
+test('signing out cancels every reminder', () => {
+  useSession.setState({ session: { user_id: 'ada' } });
+  useSession.setState({ session: null });
+  expect(Notifications.cancelAllScheduledNotificationsAsync).toHaveBeenCalledTimes(1);
+});
+
+test.each(['/cache/r.png', 'file:///cache/r.png'])(
+  'a picture at %s is shared as a PNG file',
+  async (path) => {
+    captureRef.mockResolvedValue(path);
+    await shareImage({}, 'Receipt');
+    expect(shareAsync).toHaveBeenLastCalledWith(
+      'file:///cache/r.png',
+      expect.objectContaining({ mimeType: 'image/png' }),
+    );
+  },
+);
