@@ -72,7 +72,7 @@ export function FundingPage({
 
   return (
     <Screen
-      title={title}
+      title={landed ? undefined : title}
       eyebrow={eyebrow}
       overlay={
         isTracing && !landed && <TraceSheet amountKobo={expectedKobo} onClose={() => setTracing(false)} />

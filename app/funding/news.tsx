@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/banner';
-import { formatAccountNumber, waitingMessage } from '@/domain/funding';
+import { waitingMessage } from '@/domain/funding';
 import { formatNaira } from '@/domain/money';
 import { useTraces } from '@/hooks/use-funding';
 import { useHome } from '@/hooks/use-home';
@@ -14,9 +14,7 @@ export function FundingNews(): ReactNode {
   const hidden = usePreferences((state) => state.balanceHidden);
   const dismissed = useFundingNotes((notes) => notes.dismissed);
   const traces = useTraces();
-  const replacement = account
-    ? `Use ${formatAccountNumber(account.account_number)} from now on`
-    : 'A new one is on its way';
+  const replacement = account ? `Use ${account.account_number} from now on` : 'A new one is on its way';
   return (
     <>
       <Banner
@@ -29,7 +27,7 @@ export function FundingNews(): ReactNode {
       {retired && !dismissed.includes(retired) && (
         <Banner
           tone="accent"
-          message={`The bank retired your number ${formatAccountNumber(retired)}. ${replacement}. Your balance is safe.`}
+          message={`The bank retired your number ${retired}. ${replacement}. Your balance is safe.`}
           action={account ? { title: 'Got it', onPress: () => dismissNews(retired) } : undefined}
         />
       )}

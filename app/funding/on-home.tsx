@@ -31,9 +31,12 @@ export function PayInLine(): ReactNode {
   }
   return (
     <Inline spread>
-      <Text variant="small" color="secondary">
-        <Text variant="smallStrong">{formatAccountNumber(account.account_number)}</Text> · {account.bank_name}
-      </Text>
+      <Inline fill wrap gap="xs">
+        <Text variant="smallStrong">{formatAccountNumber(account.account_number)}</Text>
+        <Text variant="small" color="secondary">
+          {account.bank_name}
+        </Text>
+      </Inline>
       <Button
         kind="link"
         icon="copy-outline"

@@ -28,7 +28,7 @@ export function TraceSheet({ amountKobo, onClose }: { amountKobo?: number; onClo
   );
   return (
     <Sheet
-      title="Nothing new at the bank yet"
+      title="Nothing new yet"
       onClose={onClose}
       footer={<Button title="Trace my transfer" busy={form.busy} onPress={form.submit} />}
     >

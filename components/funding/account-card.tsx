@@ -26,12 +26,12 @@ function AccountDetails({
         value={formatAccountNumber(account.account_number)}
         onCopy={onCopy}
       />
-      <Facts
-        facts={[
-          { label: 'Bank', value: account.bank_name },
-          { label: 'Account name', value: account.account_name },
-        ]}
-      />
+      <Facts facts={[{ label: 'Bank', value: account.bank_name }]} />
+      {/* The name is long, so it takes a line of its own before it breaks. */}
+      <Inline spread wrap gap="xs">
+        <Text color="secondary">Account name</Text>
+        <Text variant="strong">{account.account_name}</Text>
+      </Inline>
     </>
   );
 }

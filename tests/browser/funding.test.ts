@@ -181,7 +181,7 @@ browserTest(
     await phone.sees("₦5,000.00 is over your tier's limit");
     await wallet.sandbox('/accounts/retire', { account_number: old.account_number });
     const { account_number } = await user.account();
-    await phone.sees(`Use ${formatAccountNumber(account_number)} from now on`);
+    await phone.sees(`Use ${account_number} from now on`);
     await phone.shot('home-news');
     await phone.tap('Got it');
     await phone.setOffline(true);
@@ -194,3 +194,23 @@ browserTest(
     await phone.shot('offline');
   },
 );
+
+browserTest('a short purchase is funded in parts by dynamic account, and comes back', async (open) => {
+  const user = await userWithoutAccount(wallet, 'down');
+  const phone = await open(user);
+  await phone.tap('Data');
+  await phone.tap(/^1GB.*30 days.*₦450\.00/);
+  await phone.sees('You need ₦450.00 more');
+  await phone.tap('Add money');
+  await phone.sees('Add ₦450.00 to finish your purchase');
+  await phone.tap('Get account number');
+  await pay(wallet, await dynamicOf(user), { amount_kobo: 20_000 });
+  await phone.sees('Add ₦250.00 to finish your purchase');
+  await phone.tap('Get account number');
+  await phone.sees('Expires in');
+  await phone.shot('shortfall');
+  await phone.tap('Send a test ₦250.00');
+  await phone.lacks('to finish your purchase');
+  await phone.enterPin();
+  await phone.sees(/delivered/i);
+});

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { TIER_LIMITS } from '../../domain/limits';
 import { depositNotice, openDynamic, pay, postNotice } from '../support/funding';
 import { walletForFile } from '../support/wallet';
