@@ -27,17 +27,18 @@ export function useConfirm(first: OrderDraft, withdrawn = false) {
   const [draft, setDraft] = useState<OrderDraft>(() => ({ ...first, plan: planOf(first) }));
   const [planNews, setPlanNews] = useState<PlanNews | null>(withdrawn ? { kind: 'withdrawn' } : null);
   const [wantsRepeat, setWantsRepeat] = useState(false);
-  const isOpen = useRef(true);
+  // The sheet went without leading to a receipt, so the answer must come as a toast.
+  const wasLeft = useRef(false);
   const notes = useOrderNotes();
   const home = useHome();
   const offline = useConnection((state) => state.offline);
   const lockSeconds = useSecondsUntil(home.profile.pin_locked_until);
 
   useEffect(() => {
-    isOpen.current = true;
+    wasLeft.current = false;
     orderDesk.keepOpen(key, draft);
     return () => {
-      isOpen.current = false;
+      wasLeft.current = !placedWith(key);
       orderDesk.close(key);
     };
   }, [key, draft]);
@@ -46,9 +47,9 @@ export function useConfirm(first: OrderDraft, withdrawn = false) {
     try {
       await orderDesk.pay(key, draft, pin);
       const placed = placedWith(key);
-      if (placed && !isOpen.current) showToast(orderOutcome(placed));
+      if (placed && wasLeft.current) showToast(orderOutcome(placed));
     } catch (error) {
-      if (!isOpen.current) return showToast((error as Error).message);
+      if (wasLeft.current) return showToast((error as Error).message);
       if (isRefusal(error) && WALLET_REFUSALS.includes(error.code)) await catchUp();
       if (!isRefusal(error, 'plan_changed')) throw error;
       const plan = error.body.plan as Plan | null;

@@ -31,6 +31,7 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>): Re
     if (placed) showReceipt(placed.id);
   }, [placed, showReceipt]);
 
+  const isPriceCurrent = obstacle?.kind !== 'changed' && obstacle?.kind !== 'withdrawn';
   const showsBalance = balanceAfterKobo >= 0 && (!obstacle || obstacle.kind === 'repeat');
   return (
     <Sheet
@@ -55,7 +56,7 @@ export function ConfirmScreen({ navigation, route }: ScreenProps<'Confirm'>): Re
         warnings={[review.notice, confirming.warning]}
         facts={[
           ...review.facts,
-          { label: 'You pay', value: formatNaira(order.amount_kobo) },
+          { label: 'You pay', value: isPriceCurrent && formatNaira(order.amount_kobo) },
           { label: 'Balance after', value: showsBalance && formatNaira(balanceAfterKobo) },
         ]}
       />

@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  facts: { padding: space.md, paddingVertical: space.sm },
+  facts: { padding: space.md, paddingVertical: space.sm, marginBottom: space.sm },
 });

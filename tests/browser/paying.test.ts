@@ -24,6 +24,7 @@ browserTest('Acceptance check 4: Provider failure', async (open) => {
   await phone.sees('₦450.00 is back in your wallet.');
   await phone.sees('Money returned');
   await phone.sees('Nearest other plan');
+  assert.equal(await phone.page.getByRole('status').innerText(), '');
   await phone.shot('failed');
   await phone.tap('Done');
   await phone.sees('₦1,000.00');

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
@@ -29,22 +29,25 @@ const delivered = (at = new Date()) => ({
   details: { title: '1GB 30 days', phone: PHONE, validity_days: 30 },
 });
 
+const flip = () => act(async () => fireEvent.press(screen.getByRole('switch')));
+
 test('a reminder explains a denial, is set a day before the end, and can be cancelled', async () => {
   render(<PlanReminder transaction={delivered()} />);
   Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false });
-  fireEvent.press(screen.getByRole('switch'));
-  await screen.findByText(/Notifications are off/);
+  await flip();
+  expect(screen.getByText(/Notifications are off/)).toBeTruthy();
   expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
 
   Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
-  fireEvent.press(screen.getByRole('switch'));
-  await waitFor(() => expect(screen.queryByText(/Notifications are off/)).toBeNull());
+  await flip();
+  expect(screen.queryByText(/Notifications are off/)).toBeNull();
   const [{ trigger, content }] = Notifications.scheduleNotificationAsync.mock.lastCall;
   expect(Math.round(trigger.seconds / 3600)).toBe(29 * 24);
   expect(content.body).toContain('0803 000 0001');
 
-  fireEvent.press(screen.getByRole('switch', { checked: true }));
-  await screen.findByRole('switch', { checked: false });
+  expect(screen.getByRole('switch')).toBeChecked();
+  await flip();
+  expect(screen.getByRole('switch')).not.toBeChecked();
   expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith(PHONE);
 }, 60_000);
 

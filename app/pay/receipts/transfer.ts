@@ -1,12 +1,15 @@
 import { formatNaira } from '@/domain/money';
 import type { ReceiptKind } from './kind';
 
+/** Thirty digits are wider than a phone, so they get an unseen place to wrap. */
+const breakable = (digits: string) => digits.replace(/.{15}(?=.)/g, '$&\u200b');
+
 export const transferReceipt: ReceiptKind = {
   title: ({ status }) => (status === 'success' ? 'Money received' : undefined),
   facts: ({ amount_kobo, details: { sender_name, sender_bank, session_id, expected_kobo, late } }) => [
     { label: 'From', value: sender_name },
     { label: 'Bank', value: sender_bank },
-    { label: 'Session ID', value: session_id },
+    { label: 'Session ID', value: session_id && breakable(session_id) },
     { label: 'Arrived', value: late && 'After the account expired' },
     {
       label: 'Expected',
