@@ -48,7 +48,9 @@ export function DataScreen({ navigation, route }: ScreenProps<'Data'>): ReactNod
       <FlashList
         ref={list}
         data={plans.offers}
-        keyExtractor={({ plan }) => plan.code}
+        // Keyed by position and drawn only a little ahead, so that each search redraws few rows, in place.
+        keyExtractor={(_offer, index) => String(index)}
+        drawDistance={120}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         maintainVisibleContentPosition={{ disabled: true }}

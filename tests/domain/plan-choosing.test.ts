@@ -1,0 +1,160 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { formatNaira } from '../../domain/money';
+import { groupsOf, toOffers } from '../../domain/plan-offers';
+import { searchOffers } from '../../domain/plan-search';
+import { formatDataSize, planTitle, restrictionNotice } from '../../domain/plan-words';
+
+const SEEDED = { seed: 4, numRuns: 300 };
+
+const plan = (name, naira, data_mb, validity_days, more = {}) => ({
+  code: name,
+  name,
+  price_kobo: naira * 100,
+  data_mb,
+  validity_days,
+  night_mb: null,
+  family: null,
+  restriction: null,
+  apps: null,
+  ...more,
+});
+
+const OFFERS = toOffers([
+  plan('50MB daily', 40, 50, 1),
+  plan('500MB', 250, 500, 30),
+  plan('1GB SME', 450, 1024, 30, { family: 'sme' }),
+  plan('1.5GB weekly', 1000, 1536, 7),
+  plan('2GB', 900, 2048, 30),
+  plan('2000MB', 950, 2000, 30),
+  plan('2GB night', 200, 2048, 7, { restriction: 'night' }),
+  plan('12GB', 5000, 12288, 90),
+  plan('4G Unlimited', 20_000, null, null),
+]);
+const namesFound = (text) => searchOffers(OFFERS, text).offers.map((offer) => offer.plan.name);
+
+const anyPlans = fc
+  .array(
+    fc.record({
+      price_kobo: fc.integer({ min: 1, max: 5_000_000 }),
+      data_mb: fc.option(fc.integer({ min: 1, max: 200_000 })),
+      validity_days: fc.option(fc.constantFrom(1, 2, 7, 14, 30, 60, 365)),
+      restriction: fc.option(fc.constantFrom('night', 'weekend', 'apps', 'router'), { freq: 2 }),
+    }),
+    { maxLength: 30, size: 'max' },
+  )
+  .map((rows) => rows.map((row, at) => plan(`plan ${at}`, 0, null, null, row)));
+const isComparable = (one) => !one.restriction && one.data_mb && one.validity_days;
+
+test('sizes and titles read as vendors sell them, and an unknown keeps its own name', () => {
+  const sizes = [500, 1000, 1024, 1229, 1500, 1536, 2560, 3277, 25_600, 1_048_576].map(formatDataSize);
+  assert.equal(sizes.join(' '), '500MB 1000MB 1GB 1.2GB 1500MB 1.5GB 2.5GB 3.2GB 25GB 1TB');
+  assert.equal(planTitle(plan('x', 1, 1024, 30)), '1GB · 30 days');
+  assert.equal(planTitle(plan('x', 1, 100, 1)), '100MB · 1 day');
+  assert.equal(planTitle(plan('Talk More', 1, null, 30)), 'Talk More');
+  assert.equal(
+    restrictionNotice({ restriction: 'apps', apps: 'WhatsApp' }),
+    'This plan works only for WhatsApp.',
+  );
+  assert.equal(restrictionNotice({ restriction: null }), undefined);
+});
+
+test('any size sold in tenths of a gigabyte is shown and found as it was sold', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 10, max: 9999 }), (tenths) => {
+      const sold = `${tenths / 10}GB`;
+      const offers = toOffers([plan('x', 1, Math.round(tenths * 102.4), 30)]);
+      assert.equal(formatDataSize(offers[0].plan.data_mb), sold);
+      assert.deepEqual(searchOffers(offers, sold), { offers });
+    }),
+    SEEDED,
+  );
+});
+
+test('restricted plans and plans of unknown length have groups of their own', () => {
+  assert.deepEqual(groupsOf(OFFERS), ['daily', 'weekly', 'monthly', 'longer', 'night', 'other']);
+});
+
+test('best value goes to at most one plan a group, unrestricted, that none undercuts per GB', () => {
+  fc.assert(
+    fc.property(anyPlans, (plans) => {
+      const offers = toOffers(plans);
+      for (const group of groupsOf(offers)) {
+        const members = offers.filter((offer) => offer.group === group);
+        const rivals = members.filter((offer) => isComparable(offer.plan));
+        const best = members.filter((offer) => offer.isBestValue);
+        assert.equal(best.length, rivals.length > 1 ? 1 : 0);
+        for (const one of best)
+          assert.ok(rivals.includes(one) && rivals.every((rival) => rival.perGbKobo >= one.perGbKobo));
+      }
+    }),
+    SEEDED,
+  );
+});
+
+test('a hint names the cheapest unrestricted plan that gives as much for as long for less', () => {
+  fc.assert(
+    fc.property(anyPlans, (plans) => {
+      for (const { plan: own, better } of toOffers(plans)) {
+        const isHintable = own.data_mb && own.validity_days && own.restriction !== 'router';
+        const cheaper = plans
+          .filter((other) => isHintable && isComparable(other) && other.price_kobo < own.price_kobo)
+          .filter((other) => other.data_mb >= own.data_mb && other.validity_days >= own.validity_days);
+        assert.equal(better?.price_kobo ?? Infinity, Math.min(...cheaper.map((other) => other.price_kobo)));
+        assert.ok(!better || cheaper.includes(better));
+      }
+    }),
+    SEEDED,
+  );
+  const withBonus = toOffers([
+    plan('plain', 400, 1024, 30),
+    plan('bonus', 500, 1024, 30, { night_mb: 2048 }),
+  ]);
+  assert.equal(withBonus[1].better, undefined);
+});
+
+test('a search reads sizes, budgets, lengths and words as people type them', () => {
+  for (const [texts, names] of [
+    [
+      ['2gb', '2 GB', '2g', ' ２ＧＢ ', '2 gigs', '2', '2gb data'],
+      ['2GB', '2000MB', '2GB night'],
+    ],
+    [['1.5g', '1,5gb', '1.5'], ['1.5GB weekly']],
+    [['500mb', '.5gb'], ['500MB']],
+    [
+      ['500', '₦500', 'N500', 'n 500', '#500', '500 naira', 'under 500', '₦500.00', '500.'],
+      ['1GB SME', '500MB', '50MB daily', '2GB night'],
+    ],
+    [
+      ['N1,000', '1000', '1k', '1 000', 'NGN 1,000.00'],
+      ['2GB', '2000MB', '1.5GB weekly', '1GB SME', '500MB', '50MB daily', '2GB night'],
+    ],
+    [['2gb 900 monthly', '2gb for ₦900 30 days'], ['2GB']],
+    [['sme', 'SME 1gb'], ['1GB SME']],
+    [['night', 'night 2gb'], ['2GB night']],
+    [['3 months', '90 days', '3gb'], ['12GB']],
+    [['unlim', '4G unlimited'], ['4G Unlimited']],
+    [['₦10', 'zzz', '999gb'], []],
+  ]) {
+    for (const text of texts) assert.deepEqual(namesFound(text), names, text);
+  }
+  for (const text of ['', '  ', '₦', 'N']) assert.equal(searchOffers(OFFERS, text), null);
+});
+
+test('a budget finds all that it can pay for and nothing else, and no text breaks a search', () => {
+  fc.assert(
+    fc.property(
+      anyPlans,
+      fc.integer({ min: 1, max: 200_000_000 }),
+      fc.string({ unit: 'binary' }),
+      (plans, kobo, noise) => {
+        const offers = toOffers(plans);
+        const found = searchOffers(offers, formatNaira(kobo)).offers.map((offer) => offer.plan);
+        assert.deepEqual(new Set(found), new Set(plans.filter((one) => one.price_kobo <= kobo)));
+        assert.ok((searchOffers(offers, noise)?.offers ?? []).every((offer) => offers.includes(offer)));
+      },
+    ),
+    SEEDED,
+  );
+});
