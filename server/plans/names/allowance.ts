@@ -2,12 +2,13 @@ import { MAX_DATA_MB } from '@/domain/provider/biller';
 
 const MB_PER_UNIT: Record<string, number> = { m: 1, g: 1024, t: 1024 * 1024 };
 
-// `20mbps` and `20mb/s` are speeds.
+// `20mbps` and `20mb/s` are speeds. `6.2g` is a size, but `5g` is a kind of network.
 const SIZE =
-  /(?<![\d.]|\d,)(\d{1,3}(?:,\d{3})+(?:\.\d+)?|\d+(?:[.,]\d+)?|(?<![a-z])\.\d+)[ -]?(?:([mgt])b(?!ps|it|\/s\b)s?|([mgt])(?:ega|iga|era) ?bytes?|(g)igs?\b)/g;
+  /(?<![\d.]|\d,)(\d{1,3}(?:,\d{3})+(?:\.\d+)?|\d+(?:[.,]\d+)?|(?<![a-z])\.\d+)[ -]?(?:([mgt])b(?!ps|it|\/s\b)s?|([mgt])(?:ega|iga|era) ?bytes?|gigs?\b|(?<=\.\d+)g\b)/g;
 export const NIGHT = /\b(?:mid|over)?(?:night|nite)(?:s|ly|time|life)?\b/;
 const EXTRA = /\b(?:bonus|free|extra|youtube|social|streaming)\b/;
 const PER_DAY = /^ ?(?:\/ ?day|per day|a day|every ?day|daily (?=for (?!1 ?day)))/;
+const ADDS_TO_MAIN = /[+&]|[(,[] ?$|\b(?:plus|with|and|incl\w*|then|get|bonus|free|extra|night)\b/;
 const BONUS_IN_WORDS = /(?:\+ ?|\b(?:plus|with) )(?:(?! -|- )[^+()[\]|])*/g;
 // `+ 2GB daily` is how often a bonus comes, but `+ 100MB Daily Plan` is how long the plan lasts.
 const BONUS_RATE = /\bdaily\b(?! (?:plan|bundle))|(?:\/ ?|\bper |\ba )day\b/g;
@@ -38,7 +39,7 @@ function sizesIn(name: string): Size[] {
     const end = match.index + match[0].length;
     const amount = Number(match[1]!.replace(/,(?=\d{3})/g, '').replace(',', '.'));
     return {
-      mb: amount * MB_PER_UNIT[(match[2] ?? match[3] ?? match[4])!]!,
+      mb: amount * MB_PER_UNIT[(match[2] ?? match[3] ?? 'g')!]!,
       start: match.index,
       end,
       lead: name.slice(before ? before.index + before[0].length : 0, match.index),
@@ -63,8 +64,9 @@ function isBrokenDown(first: Size, rest: Size[]): boolean {
 }
 
 function mainMb(main: Size, bonuses: Size[]): number | null {
-  const offersAChoice = bonuses.some(({ lead }) => /^ ?(?:\/|or|to|-) ?$/.test(lead));
-  if (offersAChoice && bonuses.some((size) => size.mb !== main.mb && !isBonus(size))) return null;
+  // `1GB/2GB`: a second size that isn't an addition leaves us unable to say which is meant.
+  const rival = bonuses.find((size) => size.start > main.start);
+  if (rival && rival.mb !== main.mb && !isBonus(rival) && !ADDS_TO_MAIN.test(rival.lead)) return null;
   if (PER_DAY.test(main.label)) return null;
   const included = /\bincl/.test(bonuses[0]?.lead ?? '') ? bonuses.filter(isBonus) : [];
   return wholeMb(main.mb - total(included));
@@ -75,16 +77,16 @@ export function readAllowance(name: string): Allowance {
   if (!first) return { data_mb: null, night_mb: null, withoutBonuses: name, withoutBonusRates: name };
 
   const parts = isBrokenDown(first, rest) ? rest : [first, ...rest];
-  const main =
-    parts.find((size, index) => !isBonus(size) && (index === 0 || /\+/.test(size.lead))) ?? parts[0]!;
+  const leading = parts[0]!;
+  // `1GB Night + 500MB`
+  const daytime = isNight(leading)
+    ? parts.find((size) => !isBonus(size) && size.lead.includes('+'))
+    : undefined;
+  const main = daytime ?? leading;
   const bonuses = parts.filter((size) => size !== main);
-  // `1TB (1000GB) Router` says one size twice.
-  const added = bonuses.filter(
-    (size) => isBonus(size) || size.start < main.start || !/^ ?[([] ?$/.test(size.lead),
-  );
 
   const masked = (keep: (label: string) => string) =>
-    added.reduceRight(
+    bonuses.reduceRight(
       (text, { start, end, label }) =>
         `${text.slice(0, start)}${keep(label)} ${text.slice(end + label.length)}`,
       name,

@@ -44,7 +44,7 @@ const APPS = Object.entries({
   'Glo TV': 'glo ?tv',
 }).map(([app, spellings]) => ({ app, pattern: new RegExp(`\\b(?:${spellings})\\b`) }));
 
-const UNNAMED_APPS = /\b(?:socials?|wtf|myg|goodybag)\b/;
+const UNNAMED_APPS = /\b(?:socials?|wtf|(?:glo)?my-?g|goodybag)\b/;
 const ROUTER = /\b(?:router|mi-?fi|broadband|odu|hynet(?:flex)?|fib(?:re|er)x?|ftth)\b/;
 const WEEKEND = /\b(?:week-?ends?|sat(?:urdays?)?|sun(?:days?)?)\b/;
 const ANY_HOUR = /\bday ?(?:&|and|\/) ?night\b/g;
@@ -60,7 +60,7 @@ function normalise(name: string): string {
     .replace(/[\s_]+/g, ' ')
     .replaceAll('{', '(')
     .replaceAll('}', ')')
-    .replace(/\bsme ?2(?= ?-? ?\d|-)/, 'sme ')
+    .replace(/\bsme2(?=[ -])(?! ?[mgt]b)/, 'sme')
     .replace(PRICE, ' ₦ ');
 }
 

@@ -54,9 +54,10 @@ export function readValidity(name: string): number | null {
   const range = RANGE.exec(name);
   if (FRACTION.test(name) || (range && Number(range[1]) < Number(range[2]))) return null;
 
-  const stated = statedDays(name);
-  if (stated.length > 0) {
-    const days = theOnly(stated) ?? theOnly(statedDays(name.split('+')[0]!));
+  // A count after a plus may be a bonus's own, so one before it comes first.
+  const stated = [name.split('+')[0]!, name].map(statedDays).find((counts) => counts.length > 0);
+  if (stated) {
+    const days = theOnly(stated);
     return days && days <= MAX_VALIDITY_DAYS ? days : null;
   }
   const periods = PERIODS.filter(([word]) => word.test(name)).map(([, days]) => days);
