@@ -25,7 +25,7 @@ export function PhoneRecipientFields({ recipient }: { recipient: PhoneRecipientV
       <Field
         label="Phone number"
         kind="phone"
-        selectTextOnFocus
+        selectTextOnFocus={recipient.phone === ownPhone}
         trailing={
           pickContact && (
             <IconButton icon="people-outline" label="Pick a contact" color="accent" onPress={pickContact} />
