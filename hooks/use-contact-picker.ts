@@ -36,9 +36,14 @@ export function useContactPicker(onPicked: (phone: string) => void): ContactPick
     else setChoosing(true);
   });
 
+  const choose = (phone: string) => {
+    setChoosing(false);
+    onPicked(phone);
+  };
+
   return {
     pickContact: pickContact ? pick.run : undefined,
-    contactChoice: contact && isChoosing ? { ...contact, choose: onPicked } : null,
+    contactChoice: contact && isChoosing ? { ...contact, choose } : null,
     problem: pick.error?.message,
     nameOf: (phone) => (phone && contact?.phones.includes(phone) ? contact.name : undefined),
     dismiss: () => {

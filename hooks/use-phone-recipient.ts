@@ -48,20 +48,23 @@ export function usePhoneRecipient(initial?: { phone: string; network: Network })
   const likely = useLikelyNetwork(lastWhole);
   const network = chosenNetwork ?? likely.network;
 
-  const changeText = (typed: string) => {
+  const takeText = (typed: string) => {
     const next = phoneIn(typed);
     // A network chosen for one number must not pass to the next.
     if (phone && next !== phone) setChosenNetwork(undefined);
     if (next) setLastWhole(next);
     setText(typed);
     setShowsError(false);
-    contacts.dismiss();
   };
   const fill = (e164: string) => {
-    changeText(formatPhone(e164));
+    takeText(formatPhone(e164));
     setChosenNetwork(undefined);
   };
   const contacts = useContactPicker(fill);
+  const leavingContacts = (enter: (text: string) => void) => (entered: string) => {
+    contacts.dismiss();
+    enter(entered);
+  };
   const knownAs = phone === ownPhone ? 'Me' : contacts.nameOf(phone);
   const saved = useSaved('phone', phone ? { value: phone, network } : null, knownAs);
   const isPorted = !!phone && likely.hasWorked && likely.network !== (chosenNetwork ?? guessNetwork(phone));
@@ -69,14 +72,14 @@ export function usePhoneRecipient(initial?: { phone: string; network: Network })
   return {
     field: {
       value: text,
-      onChangeText: changeText,
+      onChangeText: leavingContacts(takeText),
       onBlur: () => (phone ? setText(formatPhone(phone)) : setShowsError(text !== '')),
       error: contacts.problem ?? (showsError && !parsed.ok ? parsed.message : undefined),
       hint: isPorted ? `This number last worked on ${likely.network}.` : undefined,
     },
     phone,
     ownPhone,
-    fill,
+    fill: leavingContacts(fill),
     network,
     setNetwork: setChosenNetwork,
     networkError: phone && !network ? "We can't tell this number's network. Choose it." : undefined,

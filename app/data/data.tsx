@@ -48,9 +48,7 @@ export function DataScreen({ navigation, route }: ScreenProps<'Data'>): ReactNod
       <FlashList
         ref={list}
         data={plans.offers}
-        // Keyed by position and drawn only a little ahead, so that each search redraws few rows, in place.
-        keyExtractor={(_offer, index) => String(index)}
-        drawDistance={120}
+        keyExtractor={({ plan }) => plan.code}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         maintainVisibleContentPosition={{ disabled: true }}
