@@ -11,10 +11,7 @@ export function serveContract(app: SandboxApp, providers: Providers, key: string
 
   for (const [provider, contract] of Object.entries<Contract>(providerContracts)) {
     for (const [name, operation] of Object.entries(contract)) {
-      const options = {
-        schema: { body: operation.input, hide: true },
-        config: { rateLimit: false as const },
-      };
+      const options = { schema: { body: operation.input } };
       app.post(`/provider/${provider}/${name}`, options, async (request, reply) => {
         if (request.headers.authorization !== `Bearer ${key}`) {
           return reply.status(401).send({ code: 'unauthorized', message: 'The provider key is wrong.' });

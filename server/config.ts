@@ -12,7 +12,7 @@ const Common = z.object({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(1).default(16),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   TRUST_PROXY: z.string().optional(),
-  REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(60_000),
+  AUTH_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
   METRICS_PORT: z.coerce.number().int().min(0).max(65_535).optional(),
   METRICS_HOST: z.string().default('127.0.0.1'),
   PROVIDER_TIMEOUT_MS: z.coerce.number().int().min(50).max(8000).default(8000),

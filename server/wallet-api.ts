@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { RefusalBody } from '@/domain/api/fields';
 import type { Context } from './context';
+import { embeddedVacuum } from './db/embedded';
 import type { App } from './http/app';
 import { identifyCaller } from './http/caller';
 import { Refusal } from './http/refusal';
@@ -12,7 +12,12 @@ type Audience = 'openRoutes' | 'userRoutes' | 'staffRoutes';
 async function addRoutes(app: App, ctx: Context, audience: Audience): Promise<void> {
   await app.register(
     async (scope: App) => {
-      if (audience !== 'openRoutes') {
+      if (audience === 'openRoutes') {
+        const limit = scope.rateLimit();
+        scope.addHook('onRequest', async (request, reply) => {
+          if (request.routeOptions.url?.startsWith('/auth/')) await limit.call(scope, request, reply);
+        });
+      } else {
         scope.decorateRequest('caller');
         scope.addHook('onRequest', async (request) => {
           request.caller = await identifyCaller(ctx, request.headers.authorization);
@@ -43,13 +48,5 @@ export async function addWalletApi(app: App, ctx: Context, noticeSecret: string)
   for (const audience of ['openRoutes', 'userRoutes', 'staffRoutes'] as const)
     await addRoutes(app, ctx, audience);
   for (const subject of all) subject.jobs?.(ctx);
-  if (!ctx.settings.DATABASE_URL) {
-    // The embedded database has no autovacuum.
-    let lastRun = Date.now();
-    ctx.jobs.every(60, 'vacuum', async () => {
-      if (Date.now() - lastRun < 10 * 60_000) return;
-      lastRun = Date.now();
-      await sql`vacuum analyze`.execute(ctx.db);
-    });
-  }
+  if (!ctx.settings.DATABASE_URL) ctx.jobs.every(60, 'vacuum', embeddedVacuum(ctx.db));
 }

@@ -25,7 +25,11 @@ const RESUMABLE_SECONDS = 24 * 3600;
 const SENDS = { what: 'codes asked for', most: 10, perSeconds: 3600 };
 
 const startAgain = () =>
-  new Refusal('code_expired', 'This step has ended. Start again.', { start_again: true });
+  new Refusal(
+    'code_expired',
+    'This code was used already, or has lapsed. Go back and start again, or sign in.',
+    { start_again: true },
+  );
 
 async function issue(
   ctx: Context,

@@ -62,16 +62,17 @@ export async function createHttpApp(settings: Settings, log: FastifyBaseLogger):
   });
 
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  const noHeaders = {
-    'x-ratelimit-limit': false,
-    'x-ratelimit-remaining': false,
-    'x-ratelimit-reset': false,
-  };
+  // Carriers put many people behind one address, so this is generous, and only for routes without a sign-in.
   await app.register(rateLimit, {
-    max: settings.REQUESTS_PER_MINUTE,
-    addHeadersOnExceeding: noHeaders,
+    global: false,
+    max: settings.AUTH_REQUESTS_PER_MINUTE,
     errorResponseBuilder: () =>
       new Refusal('rate_limited', 'Too many requests. Wait a minute and try again.'),
+  });
+  app.addHook('preClose', async () => {
+    // A connection that is busy now would otherwise idle for over a minute after its reply.
+    const closer = setInterval(() => app.server.closeIdleConnections(), 50).unref();
+    app.server.once('close', () => clearInterval(closer));
   });
   return app;
 }
