@@ -1,0 +1,33 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { promisify } from 'node:util';
+
+// Expo ships its Hermes compiler for Linux on x64 only.
+const hasHermes = !(process.platform === 'linux' && process.arch !== 'x64');
+
+test('the app exports for Android and iOS, and the Android bundle stays within 4 MB', async (t) => {
+  const output = mkdtempSync(join(tmpdir(), 'wallet-export-'));
+  t.after(() => rmSync(output, { recursive: true }));
+  const flags = [
+    '--platform',
+    'android',
+    '--platform',
+    'ios',
+    '--output-dir',
+    output,
+    ...(hasHermes ? [] : ['--no-bytecode']),
+  ];
+  await promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...flags], {
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+
+  const { fileMetadata } = JSON.parse(readFileSync(join(output, 'metadata.json'), 'utf8'));
+  const bytesOf = (platform) => statSync(join(output, fileMetadata[platform].bundle)).size;
+  t.diagnostic(`Android ${bytesOf('android')} bytes, iOS ${bytesOf('ios')} bytes`);
+  assert.ok(bytesOf('ios') > 1_000_000);
+  assert.ok(bytesOf('android') <= 4_000_000, `${bytesOf('android')} bytes`);
+});
