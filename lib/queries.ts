@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { focusManager, QueryClient } from '@tanstack/react-query';
+import { focusManager, QueryClient, type DehydrateOptions } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/query-persist-client-core';
 import { useForeground } from './device/foreground';
 import { storageOf } from './stored';
@@ -19,19 +19,20 @@ useForeground.subscribe((inFront) => focusManager.setFocused(inFront));
 
 const persister = createAsyncStoragePersister({ storage: storageOf('cache'), key: 'queries' });
 
-persistQueryClientSubscribe({
-  queryClient,
-  persister,
-  dehydrateOptions: {
-    shouldDehydrateQuery: (query) => query.meta?.keptOffline === true && query.state.data !== undefined,
-    shouldDehydrateMutation: () => false,
-  },
-});
+const dehydrateOptions: DehydrateOptions = {
+  shouldDehydrateQuery: (query) => query.meta?.keptOffline === true && query.state.data !== undefined,
+  shouldDehydrateMutation: () => false,
+};
+
+let stopSaving: (() => void) | undefined;
 
 export async function restoreQueries(): Promise<void> {
+  // Saving during the restore would write a part of the cache over the whole.
+  stopSaving?.();
   const hydrateOptions = { defaultOptions: { queries: { gcTime: Infinity } } };
   // A cache that can't be read is dropped, and fills again from the server.
   await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity, hydrateOptions }).catch(
     () => undefined,
   );
+  stopSaving = persistQueryClientSubscribe({ queryClient, persister, dehydrateOptions });
 }

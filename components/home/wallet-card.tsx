@@ -24,7 +24,7 @@ export function WalletCard({ wallet, offline, hidden, onToggleHidden, onFund, ch
   const shown = (kobo: number) => (hidden ? '₦••••••' : formatNaira(kobo));
   return (
     <Card gap="sm" style={styles.card}>
-      <Inline spread wrap>
+      <Inline spread wrap gap="md">
         <View>
           <Tappable
             aria-label={hidden ? 'Show balance' : 'Hide balance'}

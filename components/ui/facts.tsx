@@ -50,7 +50,7 @@ export function Facts({ facts }: { facts: Fact[] }): ReactNode {
 
 const styles = StyleSheet.create({
   label: { flexShrink: 0, maxWidth: '50%' },
-  value: { textAlign: 'right' },
+  value: { textAlign: 'right', minWidth: 0 },
   copy: {
     flexDirection: 'row',
     alignItems: 'center',
