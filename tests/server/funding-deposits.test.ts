@@ -49,8 +49,8 @@ test('a stale failure notice and a refund leave a deposit as it is', async () =>
     assert.equal(await postNotice(wallet, JSON.stringify({ id: type, type, data: { reference } })), 200);
   }
   const [{ id }] = await depositsOf(user);
-  const { status } = await agent.post(`/staff/transactions/${id}/refund`, { reason: 'Asked for' });
-  assert.ok(status >= 400 && status < 500);
+  const refund = await agent.post(`/staff/transactions/${id}/refund`, { reason: 'Asked for' });
+  assert.deepEqual([refund.status, refund.body.code], [409, 'conflict']);
   await wallet.advance(61);
   assert.deepEqual([await user.balance(), (await depositsOf(user))[0].status], [500_000, 'success']);
 });

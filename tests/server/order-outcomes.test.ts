@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { accepted, eventually, walletForFile } from '../support/wallet';
+import { accepted, assertRefused, eventually, walletForFile } from '../support/wallet';
 
 /** While `dropOrders` is set, place_order never reaches the provider, as when we stop before sending. */
 const line = { dropOrders: false };
@@ -129,3 +129,21 @@ test('after 10 minutes nothing is sent again, and two "never heard of it" a minu
   await wallet.advance(61);
   assert.deepEqual([await status(), await money(), await atProvider()], ['refunded', [100_000, 0], []]);
 });
+
+for (const purchase of ['ok', 'timeout']) {
+  test(`two agents refunding at once pay once, and a delivery is our loss (${purchase})`, async () => {
+    const agents = [await wallet.newUser({ agent: true }), await wallet.newUser({ agent: true })];
+    const { user, placed, money, settle } = await order(purchase);
+    const refund = (caller) =>
+      caller.post(`/staff/transactions/${placed.id}/refund`, { reason: 'Not received' });
+    assertRefused(await refund(user), 'forbidden');
+    await wallet.sandbox('/agents', { email: user.email });
+    assert.match(assertRefused(await refund(user), 'forbidden').message, /your own wallet/);
+
+    const replies = await Promise.all(agents.map(refund));
+    assert.deepEqual(replies.map((reply) => reply.status).sort(), [200, 409]);
+    await settle('delivered');
+    assert.deepEqual(await money(), [100_000, 0]);
+    await wallet.assertBooksBalance();
+  });
+}
