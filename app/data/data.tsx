@@ -24,18 +24,13 @@ export function DataScreen({ navigation, route }: ScreenProps<'Data'>): ReactNod
   const { wallet } = useHome();
   const balanceHidden = usePreferences((state) => state.balanceHidden);
   const recipient = usePhoneRecipient(route.params);
-  const plans = useDataPlans(recipient.network);
-  const [chosen, setChosen] = useState<Plan>();
-  const list = useRef<FlashListRef<Offer>>(null);
-  const recipientHeight = useRef(0);
-  const scrollTo = (offset: number) => list.current?.scrollToOffset({ offset, animated: true });
 
-  const choose = (plan: Plan) => {
+  const review = (plan: Plan) => {
     const to = recipient.submit();
-    if (!to) return scrollTo(0);
+    if (!to) return false;
     Keyboard.dismiss();
-    setChosen(plan);
     navigation.navigate('Confirm', { draft: { ...dataDraft(plan, to), save: to.save } });
+    return true;
   };
 
   return (
@@ -45,35 +40,56 @@ export function DataScreen({ navigation, route }: ScreenProps<'Data'>): ReactNod
       scrolls={false}
       overlay={recipient.saved.sheet && <SavedSheet {...recipient.saved.sheet} />}
     >
-      <FlashList
-        ref={list}
-        data={plans.offers}
-        keyExtractor={({ plan }) => plan.code}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={
-          <Stack gap="sm" style={styles.form}>
-            <View onLayout={({ nativeEvent }) => (recipientHeight.current = nativeEvent.layout.height)}>
-              <PhoneRecipientFields recipient={recipient} />
-            </View>
-            {/* Searching scrolls the form away, so that results show above the keyboard. */}
-            {recipient.network && (
-              <PlanFilters {...plans} onSearchFocus={() => scrollTo(recipientHeight.current)} />
-            )}
-          </Stack>
-        }
-        ListEmptyComponent={recipient.network && <NoPlans network={recipient.network} query={plans.query} />}
-        renderItem={({ item }) => (
-          <PlanRow
-            offer={item}
-            selected={item.plan === chosen}
-            trouble={plans.troubles.find(({ family }) => family === item.plan.family)?.trouble}
-            onPress={choose}
-          />
-        )}
+      <PlanList
+        network={recipient.network}
+        form={<PhoneRecipientFields recipient={recipient} />}
+        onChoose={review}
       />
     </Screen>
+  );
+}
+
+interface PlanListProps {
+  network: Network | null;
+  form: ReactNode;
+  /** Returns false if the form needs mending first. */
+  onChoose: (plan: Plan) => boolean;
+}
+
+/** Holds the search itself, so that typing redraws the plans and not the form above them. */
+function PlanList({ network, form, onChoose }: PlanListProps): ReactNode {
+  const plans = useDataPlans(network);
+  const [chosen, setChosen] = useState<Plan>();
+  const list = useRef<FlashListRef<Offer>>(null);
+  const formHeight = useRef(0);
+  const scrollTo = (offset: number) => list.current?.scrollToOffset({ offset, animated: true });
+  const choose = (plan: Plan) => (onChoose(plan) ? setChosen(plan) : scrollTo(0));
+
+  return (
+    <FlashList
+      ref={list}
+      data={plans.offers}
+      keyExtractor={({ plan }) => plan.code}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <Stack gap="sm" style={styles.form}>
+          <View onLayout={({ nativeEvent }) => (formHeight.current = nativeEvent.layout.height)}>{form}</View>
+          {/* Searching scrolls the form away, so that results show above the keyboard. */}
+          {network && <PlanFilters {...plans} onSearchFocus={() => scrollTo(formHeight.current)} />}
+        </Stack>
+      }
+      ListEmptyComponent={network && <NoPlans network={network} query={plans.query} />}
+      renderItem={({ item }) => (
+        <PlanRow
+          offer={item}
+          selected={item.plan === chosen}
+          trouble={plans.troubles.find(({ family }) => family === item.plan.family)?.trouble}
+          onPress={choose}
+        />
+      )}
+    />
   );
 }
 

@@ -6,10 +6,14 @@ const breakable = (digits: string) => digits.replace(/.{15}(?=.)/g, '$&\u200b');
 
 export const transferReceipt: ReceiptKind = {
   title: ({ status }) => (status === 'success' ? 'Money received' : undefined),
-  facts: ({ amount_kobo, details: { sender_name, sender_bank, session_id, expected_kobo, late } }) => [
+  facts: ({
+    amount_kobo,
+    details: { sender_name, sender_bank, session_id, expected_kobo, late, reason },
+  }) => [
     { label: 'From', value: sender_name },
     { label: 'Bank', value: sender_bank },
     { label: 'Session ID', value: session_id && breakable(session_id) },
+    { label: 'Note', value: reason },
     { label: 'Arrived', value: late && 'After the account expired' },
     {
       label: 'Expected',
