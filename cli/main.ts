@@ -11,7 +11,7 @@ function closeOnSignal(close: () => Promise<void>): void {
 }
 
 const program = new Command('airtime-wallet').description(
-  'Settings come from the environment; see docs/running-live.md.',
+  'Settings come from the environment; see docs/settings.md.',
 );
 
 program

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { parsePhone } from '@/domain/phone';
 
 const percent = (most: number) => z.coerce.number().min(0).max(most);
 const isLoopback = (url: string) => ['127.0.0.1', 'localhost', '[::1]'].includes(new URL(url).hostname);
@@ -13,15 +12,8 @@ const Common = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   TRUST_PROXY: z.string().optional(),
   AUTH_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
-  METRICS_PORT: z.coerce.number().int().min(0).max(65_535).optional(),
-  METRICS_HOST: z.string().default('127.0.0.1'),
   PROVIDER_TIMEOUT_MS: z.coerce.number().int().min(50).max(8000).default(8000),
   PLAN_MARKUP_PERCENT: percent(100).default(0),
-  CONVERSION_RATE_PERCENT: percent(100).min(1).default(80),
-  CONVERSION_LINE: z
-    .string()
-    .refine((line) => parsePhone(line).ok, 'must be a Nigerian mobile number')
-    .optional(),
 });
 
 /** How the wallet reaches the outside. Live mode takes it from settings; the stand-in makes its own. */

@@ -21,7 +21,7 @@ type Request = RequestOptions & { method: 'GET' | 'POST' | 'PATCH' | 'DELETE'; u
 /** Room for the server's 8 s wait on a provider, over a slow line. */
 const TIMEOUT_MS = 20_000;
 
-/** The one axios client. Certificate pinning lies beneath it, in the platform's network stack. */
+/** The one axios client. It adds the token and the idempotency key, and tells a refusal from no answer. */
 export function createApiClient(options: ClientOptions) {
   const http = create({ baseURL: options.baseUrl, timeout: TIMEOUT_MS, validateStatus: null });
   let refreshing: Promise<void> | undefined;
