@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { PlanFilters } from '@/components/data/plan-filters';
 import { PlanRow } from '@/components/data/plan-row';
 import { PhoneRecipientFields } from '@/components/recipient/phone-recipient-fields';
@@ -60,19 +59,21 @@ interface PlanListProps {
 function PlanList({ network, form, onChoose }: PlanListProps): ReactNode {
   const plans = useDataPlans(network);
   const [chosen, setChosen] = useState<Plan>();
-  const list = useRef<FlashListRef<Offer>>(null);
+  const list = useRef<FlatList<Offer>>(null);
   const formHeight = useRef(0);
   const scrollTo = (offset: number) => list.current?.scrollToOffset({ offset, animated: true });
   const choose = (plan: Plan) => (onChoose(plan) ? setChosen(plan) : scrollTo(0));
 
   return (
-    <FlashList
+    <FlatList
       ref={list}
       data={plans.offers}
-      keyExtractor={({ plan }) => plan.code}
+      // Rows hold no state, so a search refills the same few instead of mounting and measuring new ones.
+      keyExtractor={(_offer, index) => String(index)}
+      initialNumToRender={8}
+      windowSize={2}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <Stack gap="sm" style={styles.form}>
           <View onLayout={({ nativeEvent }) => (formHeight.current = nativeEvent.layout.height)}>{form}</View>
